@@ -1,0 +1,65 @@
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+/** Each layer may import only those after it. */
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'hooks',
+  'context',
+  'services',
+  'rules',
+  'utils',
+  'constants',
+];
+
+const zones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((higher) => `./src/${higher}`),
+}));
+
+const message = 'Hermes lacks this.';
+const LARGE_ENTRY_POINTS = ['date-fns', '@expo/vector-icons'].map((name) => ({
+  name,
+  message: 'Import the one function or icon set, to keep the bundle small.',
+}));
+
+module.exports = [
+  { ignores: ['dist/', 'test-results/', 'android/', 'ios/', '.expo/'] },
+  ...expo,
+  { rules: { 'no-undef': 'error', 'no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  {
+    files: ['App.js', 'src/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones }],
+      'no-restricted-imports': ['error', { paths: LARGE_ENTRY_POINTS }],
+      'no-restricted-globals': ['error', { name: 'crypto', message }],
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message },
+        { object: 'Object', property: 'groupBy', message },
+        { object: 'Map', property: 'groupBy', message },
+        { object: 'Intl', property: 'PluralRules', message },
+      ],
+    },
+  },
+  {
+    files: ['src/{services,rules,utils,constants}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: [...LARGE_ENTRY_POINTS, 'react', 'react-i18next'] },
+      ],
+    },
+  },
+  { files: ['src/**/*.web.js'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['*.config.js', '{bench,e2e,scripts,support-server,test}/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.browser } },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+];
