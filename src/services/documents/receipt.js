@@ -1,0 +1,33 @@
+import { balanceOf } from '../../rules/money';
+import { showDay, showItems, showRupees } from '../../utils/show';
+import { html } from './html';
+import { phoneHtml, shopHeader } from './page';
+
+export function receipt({ t, language, shop }, order) {
+  const lines = [
+    ['order.customer', order.customerName],
+    ['customer.phone', phoneHtml(order.customerPhone)],
+    ['order.garment', showItems(t, language, order)],
+    ['order.orderDate', showDay(t, order.orderDate)],
+    ['order.deliveryDate', showDay(t, order.deliveryDate)],
+    ['order.status', t(`status.${order.status}`)],
+    ['common.notes', order.notes],
+    ['money.total', showRupees(t, order.totalPrice)],
+    ['money.advance', showRupees(t, order.advancePaid)],
+    ['money.balance', showRupees(t, balanceOf(order))],
+  ];
+  const rows = lines
+    .filter(([, value]) => value)
+    .map(
+      ([label, value]) =>
+        html`<tr>
+          <th>${t(label)}</th>
+          <td><bdi class="notes">${value}</bdi></td>
+        </tr>`,
+    );
+  return html`${shopHeader(shop)}
+    <h2>${t('order.receipt')} · ${t('order.title', { number: `#${order.orderNo}` })}</h2>
+    <table class="receipt">
+      ${rows}
+    </table>`;
+}

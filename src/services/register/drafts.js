@@ -1,0 +1,27 @@
+import { releasePhotos } from './photos';
+
+/** The forms that were open when the app last ran, bottom of the stack first. */
+export async function listDrafts(sql) {
+  const drafts = await sql.all('SELECT route, typed FROM draft ORDER BY depth');
+  return drafts.map(({ route, typed }) => ({ route: JSON.parse(route), typed: JSON.parse(typed) }));
+}
+
+export async function deleteDraft(sql, routeKey) {
+  const draft = await sql.first('SELECT photoUri FROM draft WHERE routeKey = $routeKey', {
+    routeKey,
+  });
+  if (!draft) return;
+  await sql.run('DELETE FROM draft WHERE routeKey = $routeKey', { routeKey });
+  releasePhotos(sql, [draft.photoUri]);
+}
+
+export async function storeDraft(sql, { route: { key, name, params }, depth, typed }) {
+  await deleteDraft(sql, key);
+  await sql.insert('draft', {
+    routeKey: key,
+    depth,
+    route: JSON.stringify({ key, name, params }),
+    typed: JSON.stringify(typed),
+    photoUri: typed.photoUri,
+  });
+}

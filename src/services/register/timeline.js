@@ -1,0 +1,17 @@
+export const addEvent = (sql, orderId, type, note = {}) =>
+  sql.insert('orderEvent', {
+    id: sql.newId(),
+    orderId,
+    type,
+    at: sql.now,
+    note: JSON.stringify(note),
+  });
+
+/** In the order that things happened, whatever the clock said. */
+export async function listEvents(sql, orderId) {
+  const events = await sql.all(
+    'SELECT id, type, at, note FROM orderEvent WHERE orderId = $orderId ORDER BY sequence',
+    { orderId },
+  );
+  return events.map((event) => ({ ...event, note: JSON.parse(event.note) }));
+}
