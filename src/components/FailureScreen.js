@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { palette, space } from '../constants/theme';
+import { LANGUAGES } from '../rules/records';
+import AppText from './AppText';
+import MainButton from './MainButton';
+import QuietButton from './QuietButton';
+
+/** In both languages, since the shop's choice may be in the database that would not open. */
+export default function FailureScreen({ code, onRetry, onBack }) {
+  const { t } = useTranslation();
+  const inBoth = (key) => LANGUAGES.map((lng) => t(key, { lng }));
+  return (
+    <ScrollView role="alert" style={styles.screen} contentContainerStyle={styles.content}>
+      {inBoth(`problems.${code}`).map((sentence) => (
+        <AppText key={sentence} variant="heading" centered>
+          {sentence}
+        </AppText>
+      ))}
+      <AppText color={palette.muted} centered>
+        {inBoth('common.nothingDeleted').join('\n')}
+      </AppText>
+      <MainButton icon="refresh" label={inBoth('common.retry').join(' · ')} onPress={onRetry} />
+      {onBack && <QuietButton label={t('common.back')} onPress={onBack} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.page },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
+});

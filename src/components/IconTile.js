@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { corners, palette } from '../constants/theme';
+import Icon from './Icon';
+import Touch from './Touch';
+
+export default function IconTile({ icon, onBand, ...props }) {
+  return (
+    <Touch style={[styles.tile, onBand && styles.onBand]} {...props}>
+      <Icon name={icon} color={onBand ? palette.onBrand : palette.brand} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corners.tile,
+    backgroundColor: palette.brandTint,
+  },
+  onBand: { backgroundColor: palette.brandRaised },
+});

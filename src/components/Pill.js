@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import { corners, space, tones } from '../constants/theme';
+import AppText from './AppText';
+
+export default function Pill({ tone, style, children }) {
+  return (
+    <View style={[styles.pill, { backgroundColor: tones[tone].ground }, style]}>
+      <AppText variant="badge" color={tones[tone].ink} centered>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    borderRadius: corners.pill,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    maxWidth: '100%',
+  },
+});

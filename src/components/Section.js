@@ -1,0 +1,25 @@
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '../constants/theme';
+import AppText from './AppText';
+import { layout } from './layout';
+
+/** A title, with an optional note at the end of its line, over a card. */
+export default function Section({ title, note, children }) {
+  return (
+    <View style={layout.stack}>
+      <View style={[layout.ends, styles.heading]}>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {title}
+        </AppText>
+        {note && (
+          <AppText variant="detail" color={palette.muted}>
+            {note}
+          </AppText>
+        )}
+      </View>
+      {children && <View style={layout.card}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingHorizontal: space.xs } });

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corners, palette, space, TOUCH_TARGET } from '../constants/theme';
+import { useCurrentToast, useToast } from '../context/ToastContext';
+import AppText from './AppText';
+import { GUTTER, layout } from './layout';
+import QuietButton from './QuietButton';
+
+const ABOVE_FOOTER = 84;
+// The bar stops short of the rows' buttons, so that a tap meant for one never lands on Undo.
+const BUTTON_COLUMN = 82;
+
+export default function ToastBar() {
+  const { t } = useTranslation();
+  const toast = useCurrentToast();
+  const showToast = useToast();
+  const insets = useSafeAreaInsets();
+
+  function undo() {
+    showToast(null);
+    toast.onUndo();
+  }
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      collapsable={false}
+      style={[styles.place, { bottom: insets.bottom + ABOVE_FOOTER }]}
+    >
+      {toast && (
+        <View style={[styles.bar, !toast.onUndo && styles.textOnly]}>
+          <AppText variant="detail" color={palette.onBrand} style={[layout.fill, styles.text]}>
+            {toast.text}
+          </AppText>
+          {toast.onUndo && (
+            <QuietButton label={t('moves.undo')} color={palette.toastAction} onPress={undo} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', start: GUTTER, end: BUTTON_COLUMN },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    paddingStart: space.md,
+    paddingVertical: space.xs,
+    borderRadius: corners.field,
+    backgroundColor: palette.toast,
+  },
+  text: { paddingVertical: space.xs },
+  textOnly: { paddingEnd: space.md },
+});

@@ -1,0 +1,54 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { space } from '../../constants/theme';
+import { layout } from '../layout';
+import MainButton from '../MainButton';
+import Page from '../Page';
+import ProblemText from '../ProblemText';
+import Prompt from '../Prompt';
+import { FormContext } from './Field';
+
+/** The one layout of every form, around the state from `useForm`. */
+export default function FormPage({ form, saveLabel, children, ...pageProps }) {
+  const { t } = useTranslation();
+  const scroller = useRef(null);
+  const content = useRef(null);
+
+  const context = useMemo(
+    () => ({
+      inputs: new Set(),
+      reveal: (field) =>
+        field?.measureLayout(content.current, (x, y) =>
+          scroller.current?.scrollTo({ y: Math.max(0, y - space.lg) }),
+        ),
+    }),
+    [],
+  );
+
+  const footer = (
+    <>
+      <ProblemText problem={form.failure} />
+      <MainButton label={saveLabel ?? t('common.save')} onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <Page footer={footer} {...pageProps}>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+        <View ref={content} collapsable={false} style={layout.content}>
+          <FormContext value={context}>{children}</FormContext>
+        </View>
+      </ScrollView>
+      {form.exit && (
+        <Prompt
+          title={t('form.discardTitle')}
+          text={t('form.discardText')}
+          confirm={{ label: t('form.discard'), danger: true, onPress: form.exit.discard }}
+          cancelLabel={t('form.keepEditing')}
+          onCancel={form.exit.stay}
+        />
+      )}
+    </Page>
+  );
+}

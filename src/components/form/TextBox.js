@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { corners, faces, palette } from '../../constants/theme';
+import { directionProps } from '../../services/device/direction';
+import { hasUrdu, isRightToLeft } from '../../utils/script';
+
+const KINDS = {
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  notes: { multiline: true, rows: 3 },
+  search: { inputMode: 'search', autoCapitalize: 'none', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  whole: { inputMode: 'numeric', selectTextOnFocus: true },
+  decimal: { inputMode: 'decimal' },
+};
+
+/** `kind` chooses the keyboard. */
+export default function TextBox({ label, kind = 'name', value, onChange, ...props }) {
+  const { i18n } = useTranslation();
+  const isUrdu = hasUrdu(value || props.placeholder || '');
+  // Typed into a right-to-left box, the groups of a phone number would show in reverse.
+  const direction = /^[\d+]/.test(value) && !isUrdu ? 'ltr' : i18n.dir();
+  return (
+    <View {...directionProps(direction)}>
+      <TextInput
+        mode="outlined"
+        accessibilityLabel={label}
+        autoComplete="off"
+        value={value}
+        onChangeText={onChange}
+        placeholderTextColor={palette.muted}
+        outlineStyle={styles.outline}
+        style={[
+          kind === 'notes' ? styles.lines : styles.line,
+          { textAlign: isRightToLeft(i18n.language) ? 'right' : 'left' },
+        ]}
+        contentStyle={[
+          isUrdu ? styles.urdu : styles.latin,
+          kind === 'notes' && (isUrdu ? styles.urduLines : styles.latinLines),
+        ]}
+        {...KINDS[kind]}
+        {...props}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: { borderRadius: corners.field },
+  line: { height: 52 },
+  lines: { minHeight: 84 },
+  latin: { fontFamily: faces.regular, letterSpacing: 0 },
+  urdu: { fontFamily: faces.urdu, letterSpacing: 0 },
+  latinLines: { paddingTop: 14, paddingBottom: 14 },
+  urduLines: { lineHeight: 40, paddingTop: 6, paddingBottom: 6 },
+});

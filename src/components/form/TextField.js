@@ -1,0 +1,38 @@
+import { useContext, useEffect, useRef } from 'react';
+import Field, { FormContext } from './Field';
+import TextBox from './TextBox';
+
+export default function TextField({ label, problem, refusal, style, children, ...props }) {
+  const { inputs } = useContext(FormContext);
+  const input = useRef(null);
+
+  useEffect(() => {
+    inputs?.add(input);
+    return () => inputs?.delete(input);
+  }, [inputs]);
+
+  // Ten measurements can be typed without leaving the keyboard.
+  function focusNext() {
+    const ordered = [...inputs];
+    const next = ordered[ordered.indexOf(input) + 1];
+    if (next) next.current.focus();
+    else input.current.blur();
+  }
+  const movesOn = inputs && !['notes', 'search'].includes(props.kind);
+
+  return (
+    <Field label={label} problem={problem} refusal={refusal} input={input} style={style}>
+      <TextBox
+        ref={input}
+        label={label}
+        error={Boolean(problem)}
+        aria-invalid={Boolean(problem)}
+        enterKeyHint={movesOn ? 'next' : undefined}
+        blurOnSubmit={movesOn ? false : undefined}
+        onSubmitEditing={movesOn ? focusNext : undefined}
+        {...props}
+      />
+      {children}
+    </Field>
+  );
+}

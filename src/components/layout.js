@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { corners, lift, palette, space } from '../constants/theme';
+
+export const GUTTER = 12;
+
+/** Arrangements that many screens share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  // Two things at opposite ends of a line, which take a line each when they do not fit.
+  ends: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  stack: { gap: space.sm },
+  content: { padding: GUTTER, paddingBottom: space.xl, gap: GUTTER },
+  card: {
+    ...lift,
+    backgroundColor: palette.card,
+    borderRadius: corners.card,
+    padding: space.md,
+    gap: space.sm,
+  },
+  listRow: {
+    ...lift,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    backgroundColor: palette.card,
+    borderRadius: corners.card,
+    paddingHorizontal: 10,
+    marginHorizontal: GUTTER,
+    marginBottom: space.sm,
+  },
+});

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useToday } from '../../context/TodayContext';
+import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
+import PagedList from '../PagedList';
+import OrderRow from './OrderRow';
+
+/** The pages of orders that `query` reads for `view`, each with the one-tap toggle. */
+export default function OrderList({ query, view, ...props }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { moved, toggle } = useStatusMoves();
+  const rows = useSteadyRows(query.data, moved, view);
+  const open = useCallback((id) => navigation.push('Order', { id }), [navigation]);
+  const renderItem = useCallback(
+    ({ item }) => (
+      <OrderRow
+        {...item}
+        movedTo={moved?.[item.id]}
+        today={today}
+        onOpen={open}
+        onToggle={toggle}
+      />
+    ),
+    [moved, open, today, toggle],
+  );
+  return <PagedList query={query} data={rows} renderItem={renderItem} {...props} />;
+}

@@ -1,0 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useRegister } from '../context/RegisterContext';
+
+/** Returns a function that commits a task as one transaction and then refreshes the screen. */
+export function useWrite() {
+  const { register } = useRegister();
+  const queryClient = useQueryClient();
+  return useCallback(
+    async (task) => {
+      const result = await register.write(task);
+      queryClient.invalidateQueries();
+      return result;
+    },
+    [register, queryClient],
+  );
+}

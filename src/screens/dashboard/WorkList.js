@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import OrderRow from '../../components/orders/OrderRow';
+import PaymentPrompt from '../../components/orders/PaymentPrompt';
+import PagedList from '../../components/PagedList';
+import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
+import { mayAnimate } from '../../services/device/feedback';
+import BackupReminder from './BackupReminder';
+import CountCards from './CountCards';
+import DayState from './DayState';
+import ListHeading from './ListHeading';
+import MoreRows from './MoreRows';
+import OverdueAlert from './OverdueAlert';
+import { dashboardItems, MORE_AT_A_TIME, SHORT_LIMITS } from './sections';
+import WeekBars from './WeekBars';
+
+const typeOf = (item) => item.type;
+
+export default function WorkList({ dashboard, limits, onLimits }) {
+  const navigation = useNavigation();
+  const list = useRef(null);
+  const [delivering, setDelivering] = useState(null);
+  const { moved, toggle } = useStatusMoves();
+  const { counts } = dashboard;
+  // The counts change at once; the rows wait until the taps stop.
+  const steady = useSteadyRows(dashboard, moved, limits);
+  const items = useMemo(() => dashboardItems(steady), [steady]);
+  const open = useCallback((id) => navigation.navigate('Order', { id }), [navigation]);
+
+  function scrollTo(section, animated) {
+    const index = items.findIndex((item) => item.type === 'heading' && item.section === section);
+    return list.current.scrollToIndex({ index, animated });
+  }
+
+  function renderItem({ item: { type, section, order, ...item } }) {
+    const setLimit = (limit) => onLimits({ ...limits, [section]: limit });
+    switch (type) {
+      case 'order':
+        return (
+          <OrderRow
+            {...order}
+            movedTo={moved?.[order.id]}
+            today={steady.today}
+            onOpen={open}
+            onToggle={toggle}
+            onDeliver={order.section === 'ready' ? setDelivering : undefined}
+          />
+        );
+      case 'counts':
+        return (
+          <CountCards
+            customers={counts.customers}
+            pending={counts.pending}
+            completed={counts.completed}
+          />
+        );
+      case 'overdueAlert':
+        return (
+          <OverdueAlert
+            count={steady.counts.overdue}
+            onPress={() => scrollTo('overdue', mayAnimate())}
+          />
+        );
+      case 'heading':
+        return <ListHeading section={section} counts={counts} />;
+      case 'more':
+        return (
+          <MoreRows
+            section={section}
+            hidden={item.hidden}
+            onMore={() => setLimit(limits[section] + MORE_AT_A_TIME)}
+            onFewer={
+              item.canShorten &&
+              (() => scrollTo(section, false).then(() => setLimit(SHORT_LIMITS[section])))
+            }
+          />
+        );
+      case 'week':
+        return <WeekBars week={dashboard.week} />;
+      case 'backup':
+        return <BackupReminder />;
+      default:
+        return <DayState state={type} />;
+    }
+  }
+
+  return (
+    <>
+      <PagedList ref={list} data={items} getItemType={typeOf} renderItem={renderItem} />
+      {delivering && (
+        <PaymentPrompt isDelivery order={delivering} onClose={() => setDelivering(null)} />
+      )}
+    </>
+  );
+}

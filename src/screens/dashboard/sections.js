@@ -1,0 +1,48 @@
+import { dayOf, daysBetween } from '../../utils/days';
+
+/** Each list starts short, so that a long one does not bury the next. */
+export const SHORT_LIMITS = { dueToday: 5, overdue: 5, ready: 5 };
+
+export const MORE_AT_A_TIME = 100;
+
+const BACKUP_REMINDER_DAYS = 7;
+
+const item = (type, section = '', extra = {}) => ({
+  id: `${type} ${section}`,
+  type,
+  section,
+  ...extra,
+});
+
+function sectionItems(section, { counts, rows }) {
+  const shown = rows[section];
+  if (shown.length === 0 && section !== 'dueToday') return [];
+  const hidden = counts[section] - shown.length;
+  const canShorten = shown.length > SHORT_LIMITS[section];
+  return [
+    item('heading', section),
+    ...shown.map((order) => ({ id: order.id, type: 'order', order })),
+    shown.length === 0 && item(counts.doneToday > 0 ? 'allDone' : 'nothingDue'),
+    (hidden > 0 || canShorten) && item('more', section, { hidden, canShorten }),
+  ];
+}
+
+function workItems(dashboard) {
+  const { customers, pending, completed, overdue } = dashboard.counts;
+  if (customers === 0) return [item('noCustomers')];
+  if (pending + completed === 0) return [item('noOrders')];
+  return [
+    overdue > 0 && item('overdueAlert'),
+    ...Object.keys(SHORT_LIMITS).flatMap((section) => sectionItems(section, dashboard)),
+    item('week'),
+  ];
+}
+
+/** The Dashboard from top to bottom, as the items of one virtualized list. */
+export function dashboardItems(dashboard) {
+  const { notBackedUpSince, today } = dashboard;
+  const needsBackup =
+    notBackedUpSince !== null &&
+    daysBetween(dayOf(notBackedUpSince), today) >= BACKUP_REMINDER_DAYS;
+  return [item('counts'), ...workItems(dashboard), needsBackup && item('backup')].filter(Boolean);
+}

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Chips from '../../components/form/Chips';
+import IconTile from '../../components/IconTile';
+import { layout } from '../../components/layout';
+import Loaded from '../../components/Loaded';
+import Notice from '../../components/Notice';
+import OrderList from '../../components/orders/OrderList';
+import Page from '../../components/Page';
+import SearchBox from '../../components/SearchBox';
+import { usePages } from '../../hooks/useRead';
+import { useTopOnChange } from '../../hooks/useTopOnChange';
+import { isBlank } from '../../rules/text';
+import { listOrders } from '../../services/register/orderLists';
+import { showLongDay } from '../../utils/show';
+import ExportButton from './ExportButton';
+
+const FILTERS = ['all', 'pending', 'done'];
+
+// Pending work is read from the most urgent on, and history from the most recent back.
+const filtered = (filter) => ({ filter, latestFirst: filter !== 'pending' });
+
+export default function OrdersScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { filter = 'all', day } = route.params ?? {};
+  const [view, setView] = useState({ ...filtered(filter), query: '', from: day, to: day });
+  const change = (changes) => setView({ ...view, ...changes });
+  const orders = usePages('orders', listOrders, view);
+  const list = useTopOnChange(view);
+  const empty = isBlank(view.query) ? (
+    <Notice icon="receipt-outline" title={t('orders.none')} />
+  ) : (
+    <Notice icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+  );
+  return (
+    <Page
+      title={day ? showLongDay(t, day) : t('orders.title')}
+      action={{
+        icon: 'add',
+        label: t('order.new'),
+        onPress: () => navigation.navigate('OrderForm'),
+      }}
+      footer={<ExportButton view={view} isEmpty={orders.data?.length === 0} />}
+    >
+      <SearchBox
+        hint={t('orders.searchHint')}
+        value={view.query}
+        onChange={(query) => change({ query })}
+      >
+        <View style={layout.ends}>
+          <Chips
+            label={t('order.status')}
+            options={FILTERS.map((value) => ({ value, label: t(`orders.filters.${value}`) }))}
+            value={view.filter}
+            onChange={(value) => change(filtered(value))}
+          />
+          <IconTile
+            repeatable
+            icon={view.latestFirst ? 'arrow-down' : 'arrow-up'}
+            label={t(view.latestFirst ? 'orders.latestFirst' : 'orders.earliestFirst')}
+            onPress={() => change({ latestFirst: !view.latestFirst })}
+          />
+        </View>
+      </SearchBox>
+      <Loaded query={orders}>
+        {() => <OrderList ref={list} query={orders} view={view} ListEmptyComponent={empty} />}
+      </Loaded>
+    </Page>
+  );
+}

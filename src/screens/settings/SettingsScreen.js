@@ -1,0 +1,66 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import AppText from '../../components/AppText';
+import ChoiceField from '../../components/form/ChoiceField';
+import { layout } from '../../components/layout';
+import Page from '../../components/Page';
+import { palette } from '../../constants/theme';
+import { useRegister } from '../../context/RegisterContext';
+import { useAttempt } from '../../hooks/useAttempt';
+import { useWrite } from '../../hooks/useWrite';
+import { UNITS } from '../../rules/measurements';
+import { saveShop } from '../../services/register/shop';
+import BackupRows from './BackupRows';
+import { LANGUAGE_OPTIONS } from './choices';
+import SettingsRow from './SettingsRow';
+
+const LINKS = [
+  { screen: 'ShopProfile', icon: 'storefront-outline', label: 'settings.shopProfile' },
+  { screen: 'GarmentTypes', icon: 'shirt-outline', label: 'settings.garmentTypes' },
+  { screen: 'Contact', icon: 'mail-outline', label: 'contact.title' },
+];
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { shop, adoptShop } = useRegister();
+  const write = useWrite();
+  const { attempt } = useAttempt();
+  const setting = (name) => ({
+    value: shop[name],
+    onChange: (value) =>
+      attempt(() => write((sql) => saveShop(sql, { ...shop, [name]: value })).then(adoptShop)),
+  });
+  return (
+    <Page title={t('settings.title')}>
+      <ScrollView contentContainerStyle={layout.content}>
+        <View style={layout.card}>
+          <ChoiceField
+            label={t('settings.language')}
+            options={LANGUAGE_OPTIONS}
+            {...setting('language')}
+          />
+          <ChoiceField
+            label={t('settings.defaultUnit')}
+            options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+            {...setting('defaultUnit')}
+          />
+        </View>
+        <BackupRows />
+        <View style={layout.card}>
+          {LINKS.map(({ screen, icon, label }) => (
+            <SettingsRow
+              key={screen}
+              icon={icon}
+              label={t(label)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </View>
+        <AppText variant="detail" color={palette.muted} centered>
+          {t('settings.version', { version: Constants.expoConfig.version })}
+        </AppText>
+      </ScrollView>
+    </Page>
+  );
+}
