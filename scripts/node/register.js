@@ -1,0 +1,20 @@
+// Lets a Node script require the app's services, with stand-ins for the phone's own modules.
+const Module = require('node:module');
+const path = require('node:path');
+
+const STAND_INS = {
+  'expo-crypto': require.resolve('./expoCrypto'),
+  'expo-file-system': require.resolve('./expoFileSystem'),
+  'expo-sqlite': require.resolve('./expoSqlite'),
+};
+
+const resolve = Module._resolveFilename;
+Module._resolveFilename = (request, ...rest) =>
+  STAND_INS[request] ?? resolve.call(Module, request, ...rest);
+
+require('@babel/register')({
+  babelrc: false,
+  configFile: false,
+  only: [path.join(__dirname, '../../src')],
+  plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
+});
