@@ -1,11 +1,14 @@
 const fs = require('node:fs');
+const path = require('node:path');
 const { GARMENT_PRESETS } = require('../../src/constants/garments');
 const { makeBackup } = require('../../src/services/backup/backUp');
 const { openRegister } = require('../../src/services/database/openRegister');
+const { writeFile } = require('../../src/services/device/files');
 const { addCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
 const { editOrder, placeOrder } = require('../../src/services/register/orders');
 const { moveOrder } = require('../../src/services/register/orderStatus');
+const { PHOTO_FOLDER } = require('../../src/services/register/photos');
 const { saveShop } = require('../../src/services/register/shop');
 const { dayOf } = require('../../src/utils/days');
 const { phoneStorage } = require('../node/phoneStorage');
@@ -17,6 +20,17 @@ const DAY = 24 * HOUR;
 const SHOP_NAMES = { en: 'Sample Tailors (made up)', ur: 'نمونہ ٹیلرز (فرضی)' };
 
 const at = (sql, now) => ({ ...sql, now });
+
+/** One small picture stands for every photo, with a tail that makes each file different. */
+async function storeSwatch(random) {
+  const name = `${random.uuid()}.jpg`;
+  await writeFile(
+    PHOTO_FOLDER,
+    name,
+    Buffer.concat([fs.readFileSync(path.join(__dirname, 'swatch.jpg')), Buffer.from(name)]),
+  );
+  return name;
+}
 
 /** When each order was placed and promised, oldest first, and how far it has got. */
 function planOrders(random, { orders, pending, now }) {
@@ -65,7 +79,14 @@ async function addOrder(sql, random, customer, { status, due, placed }) {
 
 /** Fills an empty register with a made-up shop, through the app's own services. */
 async function fillShop(register, random, options) {
-  const { customers, orders, language = 'en', urduPercent = 35, now = Date.now() } = options;
+  const {
+    customers,
+    orders,
+    language = 'en',
+    urduPercent = 35,
+    photos = 0,
+    now = Date.now(),
+  } = options;
   const pending = options.pending ?? Math.min(300, Math.floor(orders / 10));
   const plan = planOrders(random, { orders, pending, now });
   await register.write(async (sql) => {
@@ -73,7 +94,8 @@ async function fillShop(register, random, options) {
     await saveShop(opening, { name: SHOP_NAMES[language], language, defaultUnit: 'in' });
     const people = [];
     while (people.length < customers) {
-      const id = await addCustomer(opening, madeUpCustomer(random, urduPercent));
+      const photoUri = people.length < photos ? await storeSwatch(random) : null;
+      const id = await addCustomer(opening, { ...madeUpCustomer(random, urduPercent), photoUri });
       const garment = random.pick(GARMENT_PRESETS);
       await saveMeasurementSet(opening, id, {
         garmentTypeId: garment.id,
@@ -86,14 +108,13 @@ async function fillShop(register, random, options) {
   });
 }
 
-/** Writes a backup file of a made-up shop to `out`. */
-async function writeSampleBackup({ out, seed, ...options }) {
+/** Writes to `out` a backup of the register that `fill` makes. */
+async function writeBackupOf({ out, ...registerOptions }, fill) {
   const root = phoneStorage.use();
-  const random = seededRandom(seed);
-  const register = await openRegister({ newId: random.uuid, now: () => options.now ?? Date.now() });
+  const register = await openRegister(registerOptions);
   try {
     await register.read((sql) => sql.exec('PRAGMA cache_size = -500000'));
-    await fillShop(register, random, options);
+    await fill(register);
     const { folder, name } = await makeBackup(register);
     fs.copyFileSync(phoneStorage.path('documents', folder, name), out);
   } finally {
@@ -102,4 +123,11 @@ async function writeSampleBackup({ out, seed, ...options }) {
   }
 }
 
-module.exports = { fillShop, writeSampleBackup };
+function writeSampleBackup({ out, seed, ...options }) {
+  const random = seededRandom(seed);
+  return writeBackupOf({ out, newId: random.uuid }, (register) =>
+    fillShop(register, random, options),
+  );
+}
+
+module.exports = { fillShop, writeBackupOf, writeSampleBackup };

@@ -11,7 +11,7 @@ export const searchKey = (text) =>
     .toLowerCase()
     .replace(ACCENTS_AND_VOWEL_MARKS, '')
     .replace(SPACES_AND_TATWEEL, '')
-    .replace(/[يى]/g, 'ی')
+    .replace(/[يىے]/g, 'ی')
     .replace(/ك/g, 'ک')
     .replace(/[هھةۃە]/g, 'ہ')
     .replace(/[‘’]/g, "'");
@@ -29,6 +29,6 @@ export function readSearch(typed) {
     name,
     phonePart: isPhone ? name.replace(/[^\d+]/g, '') : null,
     phoneStart: isPhone ? withoutCountryCode(compact) : null,
-    orderNo: /^#?\d{1,9}$/.test(name) ? Number(name.replace('#', '')) : null,
+    orderNo: /^#?[1-9]\d{0,8}$/.test(name) ? Number(name.replace('#', '')) : null,
   };
 }

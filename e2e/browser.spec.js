@@ -1,0 +1,114 @@
+import { execFileSync } from 'node:child_process';
+import { stepsFor } from '../test/journeys/steps';
+import { expect, test } from './fixtures';
+import { due, openShop, scrollBy, TODAY } from './shops';
+import { browserUser } from './user';
+
+test('a second tab says why it cannot open, and works once the first is closed', async ({
+  user,
+  page,
+  context,
+}) => {
+  await openShop(user, due(1, TODAY));
+  const second = browserUser(await context.newPage());
+  await second.page.goto('/');
+  await second.see(/open in another tab/);
+  await page.close();
+  await second.tap(/^Retry/);
+  await stepsFor(second).seeCounts(1, 1, 0);
+});
+
+test('the browser is asked to keep the data', async ({ user, page }) => {
+  await page.addInitScript(
+    () => (navigator.storage.persist = async () => (window.askedToPersist = true)),
+  );
+  await page.goto('/');
+  await user.seeButton('Save');
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+});
+
+test("a browser's backup, photo included, passes the phone's checks and restores there", async ({
+  user,
+  page,
+}) => {
+  const steps = stepsFor(user);
+  await page.goto('/');
+  await steps.setUpShop('مدینہ ٹیلرز');
+  await user.tap('New customer');
+  await steps.fillCustomer("علی 🧵 O'Neil");
+  await user.takePhoto();
+  await steps.save();
+  await steps.takeOrder();
+  await steps.back();
+  await steps.back();
+  await user.tap('Settings');
+  const restored = JSON.parse(
+    execFileSync(process.execPath, ['e2e/restoreOnPhone.js', await user.backUp()]),
+  );
+  expect(restored).toMatchObject({
+    shop: [{ name: 'مدینہ ٹیلرز' }],
+    customer: [{ name: "علی 🧵 O'Neil" }],
+    orders: [{ totalPrice: 3000 }],
+  });
+  expect(restored.photos[restored.customer[0].photoUri]).toMatch(/^[0-9a-f]{64}$/);
+});
+
+test('long lists page to their end, sort both ways, and export in full', async ({ user, page }) => {
+  await openShop(user, [...due(99, '2027-02-01'), ...due(1, '2027-02-02')]);
+  await user.tap('Pending: 100');
+  await user.see('Customer 1');
+  expect(await user.printed('Export PDF')).toMatch(
+    /Customer 100.*Total of all 100 orders, in rupees\s*300,000/s,
+  );
+  await expect(async () => {
+    await scrollBy(page, 3000);
+    await expect(user.text('Customer 100')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50] });
+  await user.tap('Sort: earliest delivery first');
+  await expect(user.text('Customer 99')).toBeInViewport();
+  await user.type('Search', '#42');
+  await expect(page.getByRole('button', { name: 'Mark done' })).toHaveCount(1);
+  await user.see('Customer 42');
+});
+
+test('an export past the limit asks for dates', async ({ user }) => {
+  await openShop(user, [...due(4999, '2026-06-01'), ...due(2, TODAY)]);
+  await user.tap('Orders');
+  await user.tap('Export PDF');
+  await user.see(/^One PDF holds up to 5,000 orders/);
+  await user.pickDate('From', '2027-01-01');
+  expect(await user.printed('Export PDF')).toContain('Total of all 2 orders');
+});
+
+test.fixme('each page of a PDF is one A4 sheet, with the longest names in both scripts', async ({
+  user,
+  page,
+  context,
+}) => {
+  const names = [
+    'Ali Raza',
+    'WM'.repeat(30),
+    'صاحبزادہ محمد عبدالرحمن خان قریشی نقشبندی اعوان',
+    'Muhammad Abdul Rehman',
+  ];
+  await openShop(
+    user,
+    Array.from({ length: 200 }, (_, index) => ({
+      deliveryDate: TODAY,
+      name: names[index % 4],
+      totalPrice: 10_000_000,
+    })),
+    { language: 'ur' },
+  );
+  await user.tap('آرڈر');
+  await user.printed('پی ڈی ایف بنائیں');
+  const sheet = await context.newPage();
+  await sheet.goto('/metadata.json');
+  await sheet.setContent(await page.locator('#print-frame').getAttribute('srcdoc'), {
+    waitUntil: 'networkidle',
+  });
+  const pdf = (await sheet.pdf({ preferCSSPageSize: true })).toString('latin1');
+  expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(await sheet.locator('section').count());
+  expect(pdf).toMatch(/MediaBox \[0 0 59[45]\.?\d* 84[12]/);
+  expect(pdf).toContain('NotoNastaliqUrdu');
+});

@@ -1,0 +1,74 @@
+// Runs the app's services without end, reporting each step, until killTest.js kills it.
+require('../node/register');
+const fs = require('node:fs');
+const { checkBackup } = require('../../src/services/backup/checkBackup');
+const { restoreBackup } = require('../../src/services/backup/restore');
+const { openRegister } = require('../../src/services/database/openRegister');
+const { addCustomer, deleteCustomer } = require('../../src/services/register/customers');
+const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
+const { editOrder, placeOrder } = require('../../src/services/register/orders');
+const { moveOrder, receivePayment } = require('../../src/services/register/orderStatus');
+const { getShop } = require('../../src/services/register/shop');
+const { phoneStorage } = require('../node/phoneStorage');
+const { madeUpCustomer, madeUpMeasurements } = require('../sampleShop/people');
+const { seededRandom } = require('../sampleShop/random');
+
+const report = (step) => fs.writeSync(1, `${JSON.stringify(step)}\n`);
+
+async function serveCustomers(register, random) {
+  for (;;) {
+    const customerId = await register.write((sql) => addCustomer(sql, madeUpCustomer(random, 50)));
+    const saved = { customerId, sets: 0, events: 0 };
+    report(saved);
+    const set = { garmentTypeId: 'frock', unit: 'in', ...madeUpMeasurements(random) };
+    await register.write((sql) => saveMeasurementSet(sql, customerId, set));
+    report(Object.assign(saved, { sets: 1 }));
+
+    const order = {
+      customerId,
+      garment: 'Frock',
+      quantity: 1,
+      orderDate: '2027-01-01',
+      deliveryDate: '2027-01-06',
+      totalPrice: 3000,
+    };
+    let id;
+    const steps = [
+      [1, async (sql) => (id = await placeOrder(sql, order))],
+      [1, (sql) => editOrder(sql, id, { ...order, advancePaid: 500 })],
+      [1, (sql) => receivePayment(sql, id, 500)],
+      [1, (sql) => moveOrder(sql, id, 'done')],
+      [1, (sql) => moveOrder(sql, id, 'reopened')],
+      [1, (sql) => moveOrder(sql, id, 'done')],
+      [2, (sql) => moveOrder(sql, id, 'delivered', 1500)],
+    ];
+    for (const [events, step] of steps.slice(0, random.between(1, steps.length))) {
+      await register.write(step);
+      report(Object.assign(saved, { events: saved.events + events }));
+    }
+    if (random.chance(30)) {
+      report({ ...saved, deletion: 'begun' });
+      await register.write((sql) => deleteCustomer(sql, customerId));
+      report({ ...saved, deletion: 'done' });
+    }
+  }
+}
+
+/** Restores whichever of the two backups the register does not hold, again and again. */
+async function swapShops(register, backups) {
+  for (;;) {
+    const { name } = await register.read(getShop);
+    const [next, uri] = Object.entries(backups).find(([shopName]) => shopName !== name);
+    const checked = await checkBackup(uri);
+    report({ restoring: next });
+    await restoreBackup(register, checked);
+    report({ restored: next });
+    await checked.close();
+  }
+}
+
+const { root, seed, backups } = JSON.parse(process.argv[2]);
+phoneStorage.use(root);
+openRegister().then((register) =>
+  backups ? swapShops(register, backups) : serveCustomers(register, seededRandom(seed)),
+);

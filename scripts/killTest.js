@@ -1,0 +1,129 @@
+// Kills the app's services with SIGKILL at random moments, and checks what is on disk afterwards.
+require('./node/register');
+const assert = require('node:assert/strict');
+const { spawn } = require('node:child_process');
+const { once } = require('node:events');
+const fs = require('node:fs');
+const { pathToFileURL } = require('node:url');
+const { parseArgs } = require('node:util');
+const { checkBackup } = require('../src/services/backup/checkBackup');
+const { replacedCopyUri, restoreBackup } = require('../src/services/backup/restore');
+const { openRegister } = require('../src/services/database/openRegister');
+const { auditRegister, dumpRegister } = require('./faults/audit');
+const { phoneStorage } = require('./node/phoneStorage');
+const { writeSampleBackup } = require('./sampleShop');
+const { seededRandom } = require('./sampleShop/random');
+
+/** Resolves to the steps that the victim reported before it died. */
+async function runAndKill(random, settings, longestMs) {
+  const argument = JSON.stringify({
+    ...settings,
+    root: phoneStorage.root,
+    seed: random.between(0, 1e9),
+  });
+  const victim = spawn(process.execPath, [require.resolve('./faults/victim'), argument], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  let output = '';
+  victim.stdout.on('data', (chunk) => (output += chunk));
+  victim.stdout.once('data', () =>
+    setTimeout(() => victim.kill('SIGKILL'), random.between(0, longestMs)),
+  );
+  const [, signal] = await once(victim, 'close');
+  assert.equal(signal, 'SIGKILL', 'The services stopped by themselves');
+  return output
+    .split('\n')
+    .slice(0, -1)
+    .map((line) => JSON.parse(line));
+}
+
+async function withRegister(task) {
+  const register = await openRegister();
+  await register.read(auditRegister);
+  return task(register).finally(register.close);
+}
+
+async function checkAcknowledged(sql, acknowledged) {
+  for (const { customerId, sets, events, deletion } of acknowledged.values()) {
+    const found = await sql.first(
+      `SELECT (SELECT count(*) FROM measurementSet WHERE customerId = $customerId) AS sets,
+         (SELECT count(*) FROM orderEvent JOIN orders ON orders.id = orderId WHERE customerId = $customerId) AS events
+       FROM customer WHERE id = $customerId`,
+      { customerId },
+    );
+    if (deletion === 'done') assert.equal(found, null, 'A deleted customer came back');
+    else if (found)
+      assert.ok(found.sets >= sets && found.events >= events, 'An acknowledged write is missing');
+    else assert.equal(deletion, 'begun', 'An acknowledged customer is missing');
+  }
+}
+
+async function killDuringWrites(random, rounds) {
+  const acknowledged = new Map();
+  let midWrite = 0;
+  for (let round = 0; round < rounds; round += 1) {
+    for (const step of await runAndKill(random, {}, 60)) acknowledged.set(step.customerId, step);
+    if (fs.statSync(phoneStorage.path('documents', 'register.db-journal')).size > 0) midWrite += 1;
+    await withRegister((register) => register.read((sql) => checkAcknowledged(sql, acknowledged)));
+  }
+  console.log(
+    `${rounds} kills during writes, ${midWrite} of them inside a transaction: nothing lost.`,
+  );
+}
+
+async function restoreFrom(register, uri) {
+  const checked = await checkBackup(uri);
+  await restoreBackup(register, checked).finally(checked.close);
+  return register.read(dumpRegister);
+}
+
+async function killDuringRestores(random, rounds) {
+  const { root } = phoneStorage;
+  const backups = {};
+  const shops = {};
+  for (const language of ['en', 'ur']) {
+    const out = phoneStorage.path(`${language}.db`);
+    await writeSampleBackup({
+      out,
+      language,
+      seed: random.between(0, 1e9),
+      customers: 40,
+      orders: 200,
+      photos: 20,
+    });
+    phoneStorage.use(root);
+    const dump = await withRegister((register) => restoreFrom(register, pathToFileURL(out).href));
+    backups[dump.shop[0].name] = pathToFileURL(out).href;
+    shops[dump.shop[0].name] = dump;
+  }
+  for (let round = 0; round < rounds; round += 1) {
+    const last = (await runAndKill(random, { backups }, 200)).pop();
+    await withRegister(async (register) => {
+      const dump = await register.read(dumpRegister);
+      const { name } = dump.shop[0];
+      assert.deepEqual(dump, shops[name], 'The register is neither of the two shops');
+      if (last.restored) assert.equal(name, last.restored, 'An acknowledged restore is missing');
+      const replaced = await checkBackup(await register.read(replacedCopyUri));
+      assert.notEqual(replaced.summary.shopName, name, 'The replaced data cannot be brought back');
+      await replaced.close();
+    });
+  }
+  console.log(`${rounds} kills during restores: always one whole shop, and the other kept.`);
+}
+
+async function main() {
+  const options = {
+    rounds: { type: 'string', default: '200' },
+    seed: { type: 'string', default: String(Date.now() % 1e9) },
+  };
+  const { rounds, seed } = parseArgs({ options }).values;
+  console.log(`Seed ${seed}`);
+  const random = seededRandom(Number(seed));
+  for (const scenario of [killDuringWrites, killDuringRestores]) {
+    const root = phoneStorage.use();
+    await scenario(random, Number(rounds));
+    fs.rmSync(root, { recursive: true });
+  }
+}
+
+main();

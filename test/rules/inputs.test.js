@@ -1,0 +1,177 @@
+import { callLink, smsLink, whatsAppLink } from '../../src/rules/links';
+import { convertTyped, readMeasurement, readMeasurementSet } from '../../src/rules/measurements';
+import { readRupees } from '../../src/rules/money';
+import { readOrder } from '../../src/rules/orders';
+import { normalizePhone, readPhone } from '../../src/rules/phones';
+import { readName, readNotes } from '../../src/rules/text';
+import { orderForm } from '../support/shop';
+
+function problemsOf(read) {
+  try {
+    read();
+    return {};
+  } catch ({ fields }) {
+    return Object.fromEntries(Object.entries(fields).map(([field, { code }]) => [field, code]));
+  }
+}
+
+describe('phones', () => {
+  test.each([
+    '03001234567',
+    '0300-1234567',
+    '0300 123 4567',
+    '+92 300 1234567',
+    '923001234567',
+    '0092 300 1234567',
+    '+92 0300 1234567',
+    '3001234567',
+    '۰۳۰۰۱۲۳۴۵۶۷',
+    '٠٣٠٠١٢٣٤٥٦٧',
+    '\u202A+92 300 1234567\u202C',
+    '+92\u00A0300\u20111234567',
+    ' \u200F0300–1234567 ',
+  ])('%s is one and the same number', (typed) => {
+    expect(normalizePhone(readPhone(typed))).toBe('03001234567');
+  });
+
+  test.each([
+    ['(042) 35761234', 'tel:04235761234'],
+    ['+971 50 123 4567', 'tel:+971501234567'],
+    ['00971 50 123 4567', 'tel:+971501234567'],
+  ])('%s is dialled as %s', (typed, link) => expect(callLink(readPhone(typed))).toBe(link));
+
+  test('digits are stored as Western ones', () =>
+    expect(readPhone('۰۳۰۰ ۱۲۳۴۵۶۷')).toBe('0300 1234567'));
+
+  test.each([
+    ['0300123', 'phoneLength'],
+    ['0300123456789012', 'phoneLength'],
+    ['0300abc4567', 'phoneCharacters'],
+    ['0300+1234567', 'phoneCharacters'],
+    [' ', 'required'],
+  ])('%s is refused as %s', (typed, code) => expect(() => readPhone(typed)).toThrow(code));
+});
+
+describe('money', () => {
+  test.each([
+    '3000',
+    '3,000',
+    '3 000',
+    'Rs 3000',
+    'Rs. 3,000/-',
+    '۳۰۰۰',
+    '٣٬٠٠٠',
+    '3000.00',
+    '3000 روپے',
+    '\u200E3000 ',
+  ])('%s is 3000', (typed) => expect(readRupees(typed)).toBe(3000));
+
+  test.each([
+    ['1,00,000', 100000],
+    ['', 0],
+    ['10,000,000', 10000000],
+  ])('"%s" is %d', (typed, amount) => expect(readRupees(typed)).toBe(amount));
+
+  test.each([
+    ['3000.50', 'wholeRupees'],
+    ['3.000', 'wholeRupees'],
+    ['30,00', 'notRupees'],
+    ['-5', 'notRupees'],
+    ['1e3', 'notRupees'],
+    ['Rs', 'notRupees'],
+    ['10000001', 'tooManyRupees'],
+  ])('%s is refused as %s', (typed, code) => expect(() => readRupees(typed)).toThrow(code));
+});
+
+describe('measurements', () => {
+  test.each(['40.5', '40,5', '۴۰٫۵', '40½', '40 ½', '40 1/2', '40.50'])('%s is 40.5', (typed) =>
+    expect(readMeasurement(typed, 'in')).toBe(40.5),
+  );
+
+  test.each(['40', '40.', '40"', '40”'])('%s is 40 inches', (typed) =>
+    expect(readMeasurement(typed, 'in')).toBe(40),
+  );
+
+  test('the limits themselves are allowed', () => {
+    expect([
+      readMeasurement('200', 'in'),
+      readMeasurement('508', 'cm'),
+      readMeasurement('0.1', 'cm'),
+    ]).toEqual([200, 508, 0.1]);
+  });
+
+  test.each([
+    ['0', 'in', 'aboveZero'],
+    ['-1', 'in', 'aboveZero'],
+    ['200.1', 'in', 'atMost'],
+    ['508.1', 'cm', 'atMost'],
+    ['abc', 'in', 'notMeasurement'],
+    ['40"', 'cm', 'notMeasurement'],
+    ['401/2', 'in', 'notMeasurement'],
+    ['1,000', 'cm', 'notMeasurement'],
+    ['15.25', 'in', 'oneDecimal'],
+    ['15¼', 'in', 'oneDecimal'],
+  ])('%s %s is refused as %s', (typed, unit, code) =>
+    expect(() => readMeasurement(typed, unit)).toThrow(code),
+  );
+
+  test('one field must be filled', () => {
+    expect(
+      problemsOf(() => readMeasurementSet({ garmentTypeId: 'frock', unit: 'in', chest: ' ' })),
+    ).toEqual({ length: 'fillOne' });
+  });
+
+  test('converting leaves alone what it cannot read', () => {
+    const converted = convertTyped({ unit: 'in', chest: '40', waist: 'abc', hip: '' }, 'cm');
+    expect(converted).toMatchObject({ unit: 'cm', chest: '101.6', waist: 'abc', hip: '' });
+  });
+});
+
+describe('text', () => {
+  test('a name is 1 to 60 characters of any script, after trimming', () => {
+    expect(readName(`  ${'ع'.repeat(60)} `)).toHaveLength(60);
+    expect(readName('🧵'.repeat(60))).toBe('🧵'.repeat(60));
+    expect(() => readName('a'.repeat(61))).toThrow('tooLong');
+  });
+
+  test.each(['', '   ', '\u200F\u200C \u2066\u2069', '\0'])('%j is no name', (typed) =>
+    expect(() => readName(typed)).toThrow('required'),
+  );
+
+  test('notes hold 2,000 characters and their line breaks', () => {
+    expect(readNotes('collar\nbaen')).toBe('collar\nbaen');
+    expect(readNotes('a'.repeat(2000))).toHaveLength(2000);
+    expect(() => readNotes('a'.repeat(2001))).toThrow('tooLong');
+  });
+
+  test('a message stays one parameter of its link', () => {
+    const text = '<b>Ali</b> & "Sons" #12 ?text=1 علی';
+    expect([...new URL(whatsAppLink('0300-1234567', text)).searchParams]).toEqual([
+      ['phone', '923001234567'],
+      ['text', text],
+    ]);
+    expect([...new URL(smsLink('0300-1234567', text, 'android')).searchParams]).toEqual([
+      ['body', text],
+    ]);
+  });
+});
+
+describe('an order form', () => {
+  test.each([
+    [{ quantity: '۹۹' }, {}],
+    [{ quantity: '0' }, { quantity: 'quantity' }],
+    [{ quantity: '100' }, { quantity: 'quantity' }],
+    [{ quantity: '1.5' }, { quantity: 'quantity' }],
+    [{ deliveryDate: '2026-12-01' }, {}],
+    [{ deliveryDate: '2026-11-30' }, { deliveryDate: 'deliveryBeforeOrder' }],
+    [{ deliveryDate: '2027-02-30' }, { deliveryDate: 'notDate' }],
+    [{ advancePaid: '3001' }, { advancePaid: 'advanceOverTotal' }],
+    [
+      { customerId: null, garment: '', totalPrice: 'x' },
+      { customerId: 'chooseOne', garment: 'required', totalPrice: 'notRupees' },
+    ],
+    [{ photoUri: '../register.db' }, { photoUri: 'photoFailed' }],
+  ])('%j has the problems %j', (changes, problems) => {
+    expect(problemsOf(() => readOrder(orderForm('someone', changes)))).toEqual(problems);
+  });
+});

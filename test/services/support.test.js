@@ -1,0 +1,121 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import http from 'node:http';
+import { phoneStorage } from '../../scripts/node/phoneStorage';
+import {
+  listSupportMessages,
+  queueSupportMessage,
+} from '../../src/services/register/supportMessages';
+import { createOutbox } from '../../src/services/support/outbox';
+import { SupportSender } from '../../src/services/support/SupportSender';
+import { createSupportServer } from '../../support-server/server';
+import { openShop } from '../support/shop';
+import { StandInSender } from '../support/standInSender';
+
+const MESSAGE = {
+  id: 'message-1',
+  body: 'السلام علیکم',
+  replyPhone: null,
+  createdAt: 1799211600000,
+};
+const POSTED = { ...MESSAGE, createdAt: '2027-01-06T05:00:00.000Z' };
+
+let server;
+async function listen(created) {
+  server = created;
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
+}
+afterEach(() => {
+  server?.closeAllConnections();
+  server?.close();
+});
+
+describe('the queue', () => {
+  test.each([
+    ['succeed', 'sent'],
+    ['refuse', 'failed'],
+    ['hang', 'queued'],
+    ['unreachable', 'queued'],
+  ])('a sender in mode %s leaves a message %s', async (mode, status) => {
+    const shop = await openShop();
+    await shop.write(queueSupportMessage, { body: 'Hello' });
+    await createOutbox(shop.register, new StandInSender(mode), () => {})();
+    expect(await shop.read(listSupportMessages)).toMatchObject([{ status }]);
+  });
+
+  test('is sent in order and once, however many retries overlap', async () => {
+    const shop = await openShop();
+    const sender = new StandInSender('unreachable');
+    const send = createOutbox(shop.register, sender, () => {});
+    for (const body of ['one', 'two', 'three'])
+      await shop.write(queueSupportMessage, { body }).then(send);
+    sender.mode = 'succeed';
+    await Promise.all([send(), send(), send()]);
+    expect(sender.received.map((message) => message.body)).toEqual(['one', 'two', 'three']);
+  });
+});
+
+describe('the real sender', () => {
+  test.each([
+    [200, 'sent'],
+    [422, 'failed'],
+    [503, 'queued'],
+  ])('reads a %d as %s', async (code, status) => {
+    const url = await listen(
+      http.createServer((request, response) => response.writeHead(code).end()),
+    );
+    expect(await new SupportSender(url).send(MESSAGE)).toBe(status);
+  });
+
+  test('keeps a message queued on a time-out, a dropped connection, or no address', async () => {
+    const url = await listen(
+      http.createServer((request) => request.url === '/drop' && request.destroy()),
+    );
+    const senders = [
+      new SupportSender(url, 50),
+      new SupportSender(`${url}/drop`),
+      new SupportSender(undefined),
+    ];
+    expect(await Promise.all(senders.map((sender) => sender.send(MESSAGE)))).toEqual([
+      'queued',
+      'queued',
+      'queued',
+    ]);
+    expect(new SupportSender(url).timeout).toBe(10_000);
+  });
+});
+
+describe('the support server', () => {
+  const inbox = () =>
+    fs
+      .readdirSync(phoneStorage.path('cache'))
+      .map((name) => JSON.parse(fs.readFileSync(phoneStorage.path('cache', name))));
+
+  test('stores each id once', async () => {
+    const sender = new SupportSender(await listen(createSupportServer(phoneStorage.path('cache'))));
+    expect([await sender.send(MESSAGE), await sender.send({ ...MESSAGE, body: 'again' })]).toEqual([
+      'sent',
+      'sent',
+    ]);
+    expect(inbox()).toEqual([POSTED]);
+  });
+
+  test.each([
+    [400, 'POST', 'not JSON'],
+    [400, 'POST', 'null'],
+    [400, 'POST', { id: '../escape' }],
+    [400, 'POST', { body: ' ' }],
+    [400, 'POST', { replyPhone: 5 }],
+    [400, 'POST', { createdAt: 'soon' }],
+    [413, 'POST', { body: 'a'.repeat(16 * 1024) }],
+    [405, 'GET', undefined],
+  ])('answers %d to a bad %s, with no body (%#)', async (status, method, sent) => {
+    const url = await listen(createSupportServer(phoneStorage.path('cache')));
+    const response = await fetch(url, {
+      method,
+      body: typeof sent === 'object' ? JSON.stringify({ ...POSTED, ...sent }) : sent,
+    });
+    expect([response.status, await response.text(), inbox()]).toEqual([status, '', []]);
+  });
+});
