@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { wordsIn } from '../test/journeys/steps';
 import { expect, test } from './fixtures';
 import { due, openShop, TODAY } from './shops';

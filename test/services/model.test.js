@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { auditRegister } from '../../scripts/faults/audit';
 import { listOrders } from '../../src/services/register/orderLists';
 import { deleteOrder, editOrder } from '../../src/services/register/orders';
