@@ -126,9 +126,10 @@ test('a change of clock is followed, also while another screen is open', async (
 });
 
 test.describe('away from Karachi', () => {
-  test.use({ timezoneId: undefined });
+  // Chromium takes one override at a time, and this test sets its own.
+  test.use({ timezoneId: '' });
 
-  test.fixme('a change of time zone is followed', async ({ user, page, context }) => {
+  test('a change of time zone is followed', async ({ user, page, context }) => {
     const browser = await context.newCDPSession(page);
     await browser.send('Emulation.setTimezoneOverride', { timezoneId: 'Asia/Karachi' });
     await openShop(user, due(1, TODAY), { time: `${TODAY}T02:00` });
@@ -139,10 +140,7 @@ test.describe('away from Karachi', () => {
   });
 });
 
-test.fixme('coming back keeps the scroll position, with no flash of zeros', async ({
-  user,
-  page,
-}) => {
+test('coming back keeps the scroll position, with no flash of zeros', async ({ user, page }) => {
   await openShop(user, EID_WEEK);
   await scrollBy(page, 520);
   const row = user.button('Mark done: #63 Customer 63');

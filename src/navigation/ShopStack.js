@@ -2,7 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import CrashBoundary from '../components/CrashBoundary';
+import { Platform } from 'react-native';
 import { palette } from '../constants/theme';
 import { useRegister } from '../context/RegisterContext';
 import ContactScreen from '../screens/ContactScreen';
@@ -18,6 +18,7 @@ import OrdersScreen from '../screens/orders/OrdersScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import ShopFormScreen from '../screens/settings/ShopFormScreen';
 import { mayAnimate } from '../services/device/feedback';
+import ScreenFrame from './ScreenFrame';
 
 const Stack = createStackNavigator();
 
@@ -38,17 +39,17 @@ const SHOP_SCREENS = {
   Contact: ContactScreen,
 };
 
+// Without an animation, a detached screen gets display: none. Its list would then measure nothing
+// and lose its place.
+const UNANIMATED = { animation: 'none', detachPreviousScreen: false };
+
 const screenOptions = () => ({
   headerShown: false,
   cardStyle: { flex: 1, backgroundColor: palette.page },
-  ...(!mayAnimate() && { animation: 'none' }),
+  ...((Platform.OS === 'web' || !mayAnimate()) && UNANIMATED),
 });
 
-const screenLayout = ({ children, navigation }) => (
-  <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-    {children}
-  </CrashBoundary>
-);
+const screenLayout = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
 /** Reopens the forms that were being filled in when the app was last killed. */
 function openingState(shop, forms) {
