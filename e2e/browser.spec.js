@@ -80,7 +80,7 @@ test('an export past the limit asks for dates', async ({ user }) => {
   expect(await user.printed('Export PDF')).toContain('Total of all 2 orders');
 });
 
-test.fixme('each page of a PDF is one A4 sheet, with the longest names in both scripts', async ({
+test('each page of a PDF is one A4 sheet, with the longest names in both scripts', async ({
   user,
   page,
   context,

@@ -65,7 +65,7 @@ function enlargeText(factor) {
 for (const language of ['en', 'ur']) {
   const t = wordsIn(language);
 
-  test.fixme(`axe finds nothing on any screen (${language})`, async ({ user, page }) => {
+  test(`axe finds nothing on any screen (${language})`, async ({ user, page }) => {
     const scan = async () =>
       expect(
         (await new AxeBuilder({ page }).analyze()).violations.map(({ id, nodes }) => [
@@ -107,9 +107,8 @@ for (const language of ['en', 'ur']) {
       user,
       page,
     }, info) => {
-      test.fixme(language === 'ur' && textSize > 1, 'Fails with large Urdu text');
       // Tall enough that nothing is scrolled under the band or the footer.
-      await page.setViewportSize({ width, height: 1500 });
+      await page.setViewportSize({ width, height: 2000 });
       await openShop(user, extremeOrders(language), { language, name: LONG_NAMES[language] });
       await page.evaluate(enlargeText, textSize);
       const check = async (name) => {

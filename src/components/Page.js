@@ -31,6 +31,7 @@ export default function Page({ title, action, footer, isFirst, children }) {
         </View>
         <AppText
           role="heading"
+          aria-level={1}
           variant="title"
           color={palette.onBrand}
           centered

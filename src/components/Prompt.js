@@ -33,7 +33,7 @@ export default function Prompt({
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="heading">
+            <AppText role="heading" aria-level={2} variant="heading">
               {title}
             </AppText>
             {text && <AppText color={palette.muted}>{text}</AppText>}

@@ -24,6 +24,7 @@ function ShopBand() {
       <View style={layout.fill}>
         <AppText
           role="heading"
+          aria-level={1}
           variant={shop.name.length > LONG_NAME ? 'label' : 'title'}
           color={palette.onBrand}
         >

@@ -1,5 +1,6 @@
 import { balanceOf } from '../../rules/money';
 import { showCount, showDay, showItems } from '../../utils/show';
+import { countLines } from './countLines';
 import { html, trusted } from './html';
 import { phoneHtml, shopHeader } from './page';
 
@@ -15,28 +16,31 @@ const COLUMN_WIDTHS = {
   'money.balance': 10,
 };
 
-const PAGE_HEIGHT = 860;
-const HEADER_HEIGHT = 90;
-const LINE_HEIGHT = 22;
-const ROW_PADDING = 7;
+// In CSS pixels, as page.js styles them. The height leaves room for column heads and totals.
+const PAGE = { width: 703, height: 890 };
+const CELL = { fontSize: 10, lineHeight: 22, padding: 8 };
+const HEADING = { fontSize: 13, lineHeight: 30, padding: 8 };
+const SHOP_NAME = { fontSize: 19, lineHeight: 44, padding: 20 };
 
-const linesOf = (text, lineLength) => Math.ceil((text?.length ?? 0) / lineLength);
+const heightOf = (text, { fontSize, lineHeight, padding }, percent = 100) =>
+  countLines(text, ((PAGE.width * percent) / 100 - padding) / fontSize) * lineHeight + padding;
 
 /**
  * Pages are cut here, on a cautious guess at each row's height, so that every page has its own
  * totals and its column heads do not depend on the printing engine repeating them.
  */
-function paginate(orders, shop) {
+function paginate({ t, language, shop }, orders, heading) {
   const pages = [[]];
-  let used = HEADER_HEIGHT + linesOf(shop.address, 100) * LINE_HEIGHT;
+  const room = PAGE.height - heightOf(`${heading} · ${pageNumber(t, 999, 999)}`, HEADING);
+  let used =
+    heightOf(shop.name, SHOP_NAME) + heightOf(`${shop.address ?? ''} · ${shop.phone ?? ''}`, CELL);
   for (const order of orders) {
-    const lines = Math.max(
-      linesOf(order.customerName, 17),
-      linesOf(order.garmentLabel, order.quantity > 1 ? 12 : 15),
-      linesOf(order.customerPhone, 15),
+    const height = Math.max(
+      heightOf(order.customerName, CELL, COLUMN_WIDTHS['order.customer']),
+      heightOf(order.customerPhone, CELL, COLUMN_WIDTHS['customer.phone']),
+      heightOf(showItems(t, language, order), CELL, COLUMN_WIDTHS['order.garment']),
     );
-    const height = lines * LINE_HEIGHT + ROW_PADDING;
-    if (used + height > PAGE_HEIGHT) {
+    if (used + height > room) {
       pages.push([]);
       used = 0;
     }
@@ -45,6 +49,8 @@ function paginate(orders, shop) {
   }
   return pages;
 }
+
+const pageNumber = (t, page, pages) => t('pdf.page', { page, pages });
 
 const totalsOf = (orders) => ({
   totalPrice: orders.reduce((sum, order) => sum + order.totalPrice, 0),
@@ -68,8 +74,8 @@ const orderRow = ({ t, language }, order) =>
     <td><bdi>${order.customerName}</bdi></td>
     <td>${phoneHtml(order.customerPhone)}</td>
     <td><bdi>${showItems(t, language, order)}</bdi></td>
-    <td>${showDay(t, order.deliveryDate)}</td>
-    <td>${t(`status.${order.status}`)}</td>
+    <td class="short">${showDay(t, order.deliveryDate)}</td>
+    <td class="short">${t(`status.${order.status}`)}</td>
     ${amountCells(order)}
   </tr>`;
 
@@ -80,12 +86,12 @@ export function orderTable(context, orders, heading) {
     return html`<th class="${kind}" ${trusted(`style="width:${width}%"`)}>${t(label)}</th>`;
   });
   const grandTotal = totalsRow(t('pdf.allOrders', { count: orders.length }), totalsOf(orders));
-  const pages = paginate(orders, shop);
+  const pages = paginate(context, orders, heading);
   return pages.map(
     (rows, index) =>
       html`<section>
         ${index === 0 ? shopHeader(shop) : ''}
-        <h2>${heading} · ${t('pdf.page', { page: index + 1, pages: pages.length })}</h2>
+        <h2>${heading} · ${pageNumber(t, index + 1, pages.length)}</h2>
         <table>
           <thead>
             <tr>

@@ -7,17 +7,18 @@ const styleSheet = (fonts) => `
   @font-face { font-family: Latin; font-weight: bold; src: url(${fonts[faces.bold]}); }
   @font-face { font-family: Urdu; font-weight: 100 900; src: url(${fonts[faces.urdu]}); }
   @page { size: A4; margin: 12mm; }
-  body { margin: 0; font: 10px/22px Latin, Urdu; color: ${palette.ink}; }
+  body { margin: 0; font: 10px/22px Latin, Urdu; color: ${palette.ink}; overflow-wrap: anywhere; }
   header { border-bottom: 2px solid ${palette.brand}; padding: 6px 4px; margin-bottom: 6px; }
   h1 { margin: 0; font-size: 18px; line-height: 44px; color: ${palette.brand}; }
   h2 { margin: 4px; font-size: 12px; line-height: 30px; }
-  p { margin: 0; overflow-wrap: anywhere; }
+  p { margin: 0; }
   section + section { break-before: page; }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; }
   tr { break-inside: avoid; }
-  th, td { padding: 3px 4px; text-align: start; border-bottom: 1px solid ${palette.line}; overflow-wrap: anywhere; }
+  th, td { padding: 3px 4px; text-align: start; border-bottom: 1px solid ${palette.line}; }
   thead th { border-bottom: 1px solid ${palette.ink}; }
   tfoot { font-weight: bold; }
+  .short { white-space: nowrap; }
   .amount { text-align: end; }
   .receipt { font-size: 14px; line-height: 34px; }
   .receipt th { width: 30%; }
