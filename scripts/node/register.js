@@ -15,6 +15,6 @@ Module._resolveFilename = (request, ...rest) =>
 require('@babel/register')({
   babelrc: false,
   configFile: false,
-  only: [path.join(__dirname, '../../src')],
+  only: ['src', 'e2e', 'test'].map((folder) => path.join(__dirname, '../..', folder)),
   plugins: [require.resolve('@babel/plugin-transform-modules-commonjs')],
 });

@@ -4,12 +4,9 @@ import { oneAtATime } from '../../utils/oneAtATime';
 import { showCount, showDay } from '../../utils/show';
 import { fontUrl, printDocument } from '../device/print';
 import { listOrders } from '../register/orderLists';
-import { orderTable } from './orderTable';
+import { MAX_PDF_ORDERS, orderTable } from './orderTable';
 import { documentHtml } from './page';
 import { receipt } from './receipt';
-
-/** About 200 pages, all of which a phone's web view lays out in memory. */
-export const MAX_PDF_ORDERS = 5000;
 
 // expo-print hangs if it is called again before it has finished.
 const enqueue = oneAtATime();

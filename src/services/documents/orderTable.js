@@ -4,6 +4,9 @@ import { countLines } from './countLines';
 import { html, trusted } from './html';
 import { phoneHtml, shopHeader } from './page';
 
+/** About 200 pages, all of which a phone's web view lays out in memory. */
+export const MAX_PDF_ORDERS = 5000;
+
 const COLUMN_WIDTHS = {
   'pdf.number': 7,
   'order.customer': 17,
