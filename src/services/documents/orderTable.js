@@ -8,10 +8,10 @@ import { phoneHtml, shopHeader } from './page';
 export const MAX_PDF_ORDERS = 5000;
 
 const COLUMN_WIDTHS = {
-  'pdf.number': 7,
-  'order.customer': 17,
+  'pdf.number': 6.5,
+  'order.customer': 16.5,
   'customer.phone': 13,
-  'order.garment': 14,
+  'order.garment': 15,
   'pdf.delivery': 10.5,
   'order.status': 8.5,
   'money.total': 10,

@@ -5,7 +5,7 @@ import { html, trusted } from './html';
 const styleSheet = (fonts) => `
   @font-face { font-family: Latin; src: url(${fonts[faces.regular]}); }
   @font-face { font-family: Latin; font-weight: bold; src: url(${fonts[faces.bold]}); }
-  @font-face { font-family: Urdu; font-weight: 100 900; src: url(${fonts[faces.urdu]}); }
+  @font-face { font-family: Urdu; font-weight: 100 900; size-adjust: 112%; src: url(${fonts[faces.urdu]}); }
   @page { size: A4; margin: 12mm; }
   body { margin: 0; font: 10px/22px Latin, Urdu; color: ${palette.ink}; overflow-wrap: anywhere; }
   header { border-bottom: 2px solid ${palette.brand}; padding: 6px 4px; margin-bottom: 6px; }
@@ -19,7 +19,7 @@ const styleSheet = (fonts) => `
   thead th { border-bottom: 1px solid ${palette.ink}; }
   tfoot { font-weight: bold; }
   .short { white-space: nowrap; }
-  .amount { text-align: end; }
+  .amount { text-align: right; }
   .receipt { font-size: 14px; line-height: 34px; }
   .receipt th { width: 30%; }
   .notes { white-space: pre-wrap; }
