@@ -4,14 +4,13 @@ const fs = require('node:fs');
 const { pathToFileURL } = require('node:url');
 const { dumpRegister } = require('../scripts/faults/audit');
 const { phoneStorage } = require('../scripts/node/phoneStorage');
-const { checkBackup } = require('../src/services/backup/checkBackup');
-const { restoreBackup } = require('../src/services/backup/restore');
+const { restoreFrom } = require('../scripts/node/restoreFrom');
 const { openRegister } = require('../src/services/database/openRegister');
 
 (async () => {
   const root = phoneStorage.use();
   const register = await openRegister();
-  await restoreBackup(register, await checkBackup(pathToFileURL(process.argv[2]).href));
+  await restoreFrom(register, pathToFileURL(process.argv[2]).href);
   console.log(JSON.stringify(await register.read(dumpRegister)));
   fs.rmSync(root, { recursive: true });
 })();

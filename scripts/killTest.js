@@ -7,10 +7,11 @@ const fs = require('node:fs');
 const { pathToFileURL } = require('node:url');
 const { parseArgs } = require('node:util');
 const { checkBackup } = require('../src/services/backup/checkBackup');
-const { replacedCopyUri, restoreBackup } = require('../src/services/backup/restore');
+const { replacedCopyUri } = require('../src/services/backup/restore');
 const { openRegister } = require('../src/services/database/openRegister');
 const { auditRegister, dumpRegister } = require('./faults/audit');
 const { phoneStorage } = require('./node/phoneStorage');
+const { restoreFrom } = require('./node/restoreFrom');
 const { writeSampleBackup } = require('./sampleShop');
 const { seededRandom } = require('./sampleShop/random');
 
@@ -71,12 +72,6 @@ async function killDuringWrites(random, rounds) {
   );
 }
 
-async function restoreFrom(register, uri) {
-  const checked = await checkBackup(uri);
-  await restoreBackup(register, checked).finally(checked.close);
-  return register.read(dumpRegister);
-}
-
 async function killDuringRestores(random, rounds) {
   const { root } = phoneStorage;
   const backups = {};
@@ -92,7 +87,8 @@ async function killDuringRestores(random, rounds) {
       photos: 20,
     });
     phoneStorage.use(root);
-    const dump = await withRegister((register) => restoreFrom(register, pathToFileURL(out).href));
+    await withRegister((register) => restoreFrom(register, pathToFileURL(out).href));
+    const dump = await withRegister((register) => register.read(dumpRegister));
     backups[dump.shop[0].name] = pathToFileURL(out).href;
     shops[dump.shop[0].name] = dump;
   }

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CustomerRow from '../components/CustomerRow';
 import Loaded from '../components/Loaded';
+import NoMatch from '../components/NoMatch';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import PagedList from '../components/PagedList';
@@ -30,7 +31,7 @@ export default function CustomersScreen({ navigation }) {
       action={{ ...add, label: t('dashboard.noCustomers.action') }}
     />
   ) : (
-    <Notice icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+    <NoMatch />
   );
   return (
     <Page title={t('customers.title')} action={add}>

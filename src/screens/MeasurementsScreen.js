@@ -7,6 +7,7 @@ import ChoiceField from '../components/form/ChoiceField';
 import FormLoader from '../components/form/FormLoader';
 import FormPage from '../components/form/FormPage';
 import TextField from '../components/form/TextField';
+import UnitField from '../components/form/UnitField';
 import { GUTTER } from '../components/layout';
 import Prompt from '../components/Prompt';
 import QuietButton from '../components/QuietButton';
@@ -15,7 +16,7 @@ import { palette } from '../constants/theme';
 import { useRegister } from '../context/RegisterContext';
 import { useToday } from '../context/TodayContext';
 import { useForm } from '../hooks/useForm';
-import { convertTyped, UNITS } from '../rules/measurements';
+import { convertTyped } from '../rules/measurements';
 import { isBlank } from '../rules/text';
 import { getCustomer } from '../services/register/customers';
 import { listGarmentTypes } from '../services/register/garmentTypes';
@@ -106,12 +107,7 @@ function MeasurementsForm({ title, customer, sets, garmentTypes }) {
           </AppText>
         )}
       </ChoiceField>
-      <ChoiceField
-        label={t('measurements.unit')}
-        options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
-        value={values.unit}
-        onChange={pickUnit}
-      />
+      <UnitField label={t('measurements.unit')} value={values.unit} onChange={pickUnit} />
       <View style={styles.grid}>
         {MEASUREMENT_FIELDS.map((field) => (
           <TextField

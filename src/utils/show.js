@@ -8,6 +8,9 @@ export const showRupees = (t, amount) => t('money.rupees', { amount: showCount(a
 
 export const showBalance = (t, balance) => (balance > 0 ? showRupees(t, balance) : t('money.paid'));
 
+export const showBalanceSentence = (t, balance) =>
+  balance > 0 ? t('payment.balance', { amount: showRupees(t, balance) }) : t('payment.settled');
+
 export const showWeekday = (t, day) => t(`calendar.shortWeekdays.${dateOf(day).getDay()}`);
 
 /** "5 Jan", with the year unless it is the year of `today`. */

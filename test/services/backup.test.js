@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { pathToFileURL } from 'node:url';
 import { auditRegister, dumpRegister } from '../../scripts/faults/audit';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
+import { restoreFrom } from '../../scripts/node/restoreFrom';
 import { fillShop } from '../../scripts/sampleShop';
 import { seededRandom } from '../../scripts/sampleShop/random';
 import { makeBackup, noteBackedUp } from '../../src/services/backup/backUp';
@@ -27,11 +28,6 @@ async function backUp(register) {
   return phoneStorage.path('documents', folder, name);
 }
 
-async function restore(register, uri) {
-  const checked = await checkBackup(uri);
-  await restoreBackup(register, checked).finally(checked.close);
-}
-
 async function shopWithWork(name) {
   const shop = await openShop(name);
   await shop.order(
@@ -53,7 +49,7 @@ test.each([1, 2, 3, 4])('random shop %d comes back identical on a new phone', as
   fs.renameSync(file, `${file}-DOC-WA0007.bin`);
   newPhone();
   const fresh = await openRegister();
-  await restore(fresh, uriOf(`${file}-DOC-WA0007.bin`));
+  await restoreFrom(fresh, uriOf(`${file}-DOC-WA0007.bin`));
   expect(await fresh.read(dumpRegister)).toEqual(before);
   expect(Object.values(before.photos).filter(Boolean)).toHaveLength(5);
   await fresh.read(auditRegister);
@@ -65,10 +61,10 @@ test('what a restore replaced can be brought back, and that undone in turn', asy
   newPhone();
   const shop = await shopWithWork();
   const ours = await shop.read(dumpRegister);
-  await restore(shop.register, uriOf(file));
+  await restoreFrom(shop.register, uriOf(file));
   expect(await listFiles(PHOTO_FOLDER)).toEqual(Object.keys(theirs.photos));
   for (const expected of [ours, theirs]) {
-    await restore(shop.register, await shop.read(replacedCopyUri));
+    await restoreFrom(shop.register, await shop.read(replacedCopyUri));
     expect(await shop.read(dumpRegister)).toEqual(expected);
   }
   expect(await listFiles('replaced')).toHaveLength(1);
@@ -162,7 +158,7 @@ describe('a bad file is refused with its cause', () => {
     const shop = await shopWithWork();
     const [before, file] = [await shop.read(dumpRegister), await backUp(shop.register)];
     await spoil(file);
-    await expect(restore(shop.register, uriOf(file))).rejects.toMatchObject({ code });
+    await expect(restoreFrom(shop.register, uriOf(file))).rejects.toMatchObject({ code });
     expect(await shop.read(dumpRegister)).toEqual(before);
   });
 });
@@ -179,7 +175,7 @@ describe('format version 1 opens whole', () => {
 
   test('as a backup', async () => {
     const register = await openRegister();
-    await restore(register, uriOf('test/fixtures/version1-backup.db'));
+    await restoreFrom(register, uriOf('test/fixtures/version1-backup.db'));
     expect(await register.read(dumpRegister)).toMatchObject(version1);
   });
 });
@@ -192,7 +188,7 @@ test('the sample command writes a shop that restores', async () => {
     out,
   ]);
   const shop = await openShop();
-  await restore(shop.register, uriOf(out));
+  await restoreFrom(shop.register, uriOf(out));
   expect((await shop.dashboard()).counts).toMatchObject({
     customers: 30,
     pending: 12,

@@ -7,7 +7,7 @@ import { readFields } from '../../rules/problems';
 import { oneOf } from '../../rules/text';
 import { tick } from '../../services/device/feedback';
 import { moveOrder, receivePayment } from '../../services/register/orderStatus';
-import { showOrderName, showRupees } from '../../utils/show';
+import { showBalanceSentence, showOrderName, showRupees } from '../../utils/show';
 import ChoiceField from '../form/ChoiceField';
 import TextField from '../form/TextField';
 import Prompt from '../Prompt';
@@ -51,11 +51,7 @@ export default function PaymentPrompt({ order, isDelivery, onClose }) {
   return (
     <Prompt
       title={`${title}: ${name}`}
-      text={
-        balance > 0
-          ? t('payment.balance', { amount: showRupees(t, balance) })
-          : t('payment.settled')
-      }
+      text={showBalanceSentence(t, balance)}
       hasField={balance > 0}
       failure={fields.failure}
       confirm={{ label: title, onPress: () => fields.trySave(save) }}

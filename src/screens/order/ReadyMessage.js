@@ -9,7 +9,7 @@ import { useRegister } from '../../context/RegisterContext';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { smsLink, whatsAppLink } from '../../rules/links';
 import { balanceOf } from '../../rules/money';
-import { showItems, showRupees } from '../../utils/show';
+import { showBalanceSentence, showItems } from '../../utils/show';
 
 /** Hands "your order is ready" to WhatsApp or the SMS app, where the tailor sends it. */
 export default function ReadyMessage({ order }) {
@@ -17,13 +17,12 @@ export default function ReadyMessage({ order }) {
   const { shop } = useRegister();
   const openLink = useOpenLink();
   const [isOpen, setOpen] = useState(false);
-  const balance = balanceOf(order);
+
   const text = t('message.ready', {
     customer: order.customerName,
     number: `#${order.orderNo}`,
     items: showItems(t, i18n.language, order),
-    money:
-      balance > 0 ? t('payment.balance', { amount: showRupees(t, balance) }) : t('payment.settled'),
+    money: showBalanceSentence(t, balanceOf(order)),
     shop: shop.name,
   });
 

@@ -5,6 +5,7 @@ import Chips from '../../components/form/Chips';
 import IconTile from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
+import NoMatch from '../../components/NoMatch';
 import Notice from '../../components/Notice';
 import OrderList from '../../components/orders/OrderList';
 import Page from '../../components/Page';
@@ -31,7 +32,7 @@ export default function OrdersScreen({ navigation, route }) {
   const empty = isBlank(view.query) ? (
     <Notice icon="receipt-outline" title={t('orders.none')} />
   ) : (
-    <Notice icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+    <NoMatch />
   );
   return (
     <Page

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import AppText from '../../components/AppText';
 import ChoiceField from '../../components/form/ChoiceField';
+import UnitField from '../../components/form/UnitField';
 import { layout } from '../../components/layout';
 import Page from '../../components/Page';
 import { palette } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWrite } from '../../hooks/useWrite';
-import { UNITS } from '../../rules/measurements';
 import { saveShop } from '../../services/register/shop';
 import BackupRows from './BackupRows';
 import { LANGUAGE_OPTIONS } from './choices';
@@ -40,11 +40,7 @@ export default function SettingsScreen({ navigation }) {
             options={LANGUAGE_OPTIONS}
             {...setting('language')}
           />
-          <ChoiceField
-            label={t('settings.defaultUnit')}
-            options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
-            {...setting('defaultUnit')}
-          />
+          <UnitField label={t('settings.defaultUnit')} {...setting('defaultUnit')} />
         </View>
         <BackupRows />
         <View style={layout.card}>
