@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { faces, palette, typeScale } from '../constants/theme';
+import { faces, palette, tones, typeScale } from '../constants/theme';
 import { TEXT_START } from '../services/device/direction';
 import { hasUrdu, splitLatinRuns } from '../utils/script';
 
@@ -17,7 +17,7 @@ export default function AppText({
   return (
     <Text
       {...props}
-      style={[(isUrdu ? urdu : latin)[variant], centered && styles.centered, { color }, style]}
+      style={[(isUrdu ? urdu : latin)[variant], centered && styles.centered, inks[color], style]}
     >
       {isUrdu
         ? splitLatinRuns(text).map((run, index) =>
@@ -66,5 +66,8 @@ const urdu = forEachVariant(({ size, bold }) => ({
   flexShrink: 1,
   maxWidth: '100%',
 }));
+
+const COLORS = [...Object.values(palette), ...Object.values(tones).map((tone) => tone.ink)];
+const inks = StyleSheet.create(Object.fromEntries(COLORS.map((color) => [color, { color }])));
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,12 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 const NO_ANCHOR = { disabled: true };
 
+// Rows out of sight delay the first paint and every search, so few are drawn until a scroll.
+const DRAW_DISTANCE = { resting: 40, scrolled: 250 };
 const idOf = (row) => row.id;
 
 /** A virtualized list that reads the next page of `query` as its end comes near. */
 export default function PagedList({ query, ...props }) {
+  const [hasScrolled, setScrolled] = useState(false);
   return (
     <FlashList
       keyExtractor={idOf}
@@ -14,6 +18,8 @@ export default function PagedList({ query, ...props }) {
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
+      drawDistance={hasScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.resting}
+      onScroll={hasScrolled ? undefined : () => setScrolled(true)}
       onEndReachedThreshold={1}
       onEndReached={() => query?.hasNextPage && readNextPage(query)}
       {...props}

@@ -1,10 +1,11 @@
-import { MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, PaperProvider } from 'react-native-paper';
 import { palette } from '../constants/theme';
 
+// DefaultTheme is MD3LightTheme, whose own name would pull all of Paper into the bundle.
 const theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: palette.brand,
     background: palette.card,
     surfaceVariant: palette.line,

@@ -10,18 +10,28 @@ import { showOrderName, showProblem } from '../utils/show';
 import { useWrite } from './useWrite';
 
 const SETTLE_MS = 900;
+const REFRESH_WAIT_MS = 100;
+const NONE_MOVED = {};
+
+/** Lets the row, the counts and the toast change in one render, unless a long list is being read. */
+const refreshed = (queryClient) =>
+  Promise.race([
+    queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
+    new Promise((resolve) => setTimeout(resolve, REFRESH_WAIT_MS)),
+  ]);
 
 /**
  * The one-tap change between pending and done, for every screen that offers it.
- * From a tap until the taps stop, `moved` holds the new status of each order that was tapped, and
- * the screen keeps its rows where they are, so that nothing slides under a finger.
+ * From a tap until the taps stop, `isHolding` tells the screen to keep its rows where they are, so
+ * that nothing slides under a finger, and `moved` holds the new status of each tapped order.
  */
 export function useStatusMoves() {
   const { t } = useTranslation();
   const write = useWrite();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const [moved, setMoved] = useState(null);
+  const [isHolding, setHolding] = useState(false);
+  const [moved, setMoved] = useState(NONE_MOVED);
   const writing = useRef(new Set());
   const timer = useRef(null);
 
@@ -30,19 +40,21 @@ export function useStatusMoves() {
       function settleSoon() {
         clearTimeout(timer.current);
         timer.current = setTimeout(() => {
-          if (writing.current.size > 0 || queryClient.isFetching()) settleSoon();
-          else setMoved(null);
+          if (writing.current.size > 0 || queryClient.isFetching()) return settleSoon();
+          setHolding(false);
+          setMoved(NONE_MOVED);
         }, SETTLE_MS);
       }
 
       async function move(type, undoType) {
         if (writing.current.has(order.id)) return;
         writing.current.add(order.id);
-        setMoved((current) => current ?? {});
+        setHolding(true);
         try {
           await write((sql) => moveOrder(sql, order.id, type));
-          setMoved((current) => ({ ...current, [order.id]: MOVES[type].to }));
           tick();
+          await refreshed(queryClient);
+          setMoved((current) => ({ ...current, [order.id]: MOVES[type].to }));
           const text = t(`moves.${type}`, { order: showOrderName(t, order) });
           showToast({ text, onUndo: undoType && (() => move(undoType)) });
         } catch (error) {
@@ -58,12 +70,12 @@ export function useStatusMoves() {
     [queryClient, showToast, t, write],
   );
 
-  return { moved, toggle };
+  return { isHolding, moved, toggle };
 }
 
 /** Returns the rows as they were when the taps began, unless the user has changed `view` since. */
-export function useSteadyRows(rows, moved, view) {
+export function useSteadyRows(rows, isHolding, view) {
   const [steady, setSteady] = useState({ rows, view });
-  if (!moved && (steady.rows !== rows || steady.view !== view)) setSteady({ rows, view });
-  return moved && steady.view === view ? steady.rows : rows;
+  if (!isHolding && (steady.rows !== rows || steady.view !== view)) setSteady({ rows, view });
+  return isHolding && steady.view === view ? steady.rows : rows;
 }

@@ -5,38 +5,27 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { palette } from '../constants/theme';
 import { useRegister } from '../context/RegisterContext';
-import ContactScreen from '../screens/ContactScreen';
-import CustomerFormScreen from '../screens/CustomerFormScreen';
-import CustomerScreen from '../screens/CustomerScreen';
-import CustomersScreen from '../screens/CustomersScreen';
-import DashboardScreen from '../screens/dashboard/DashboardScreen';
-import GarmentTypesScreen from '../screens/GarmentTypesScreen';
-import MeasurementsScreen from '../screens/MeasurementsScreen';
-import OrderScreen from '../screens/order/OrderScreen';
-import OrderFormScreen from '../screens/orderForm/OrderFormScreen';
-import OrdersScreen from '../screens/orders/OrdersScreen';
-import SettingsScreen from '../screens/settings/SettingsScreen';
-import ShopFormScreen from '../screens/settings/ShopFormScreen';
 import { mayAnimate } from '../services/device/feedback';
 import ScreenFrame from './ScreenFrame';
 
 const Stack = createStackNavigator();
 
-const FIRST_RUN_SCREENS = { Setup: ShopFormScreen };
+// Behind functions, so that each screen's code runs when it is first opened.
+const FIRST_RUN_SCREENS = { Setup: () => require('../screens/settings/ShopFormScreen').default };
 
 const SHOP_SCREENS = {
-  Dashboard: DashboardScreen,
-  Customers: CustomersScreen,
-  Customer: CustomerScreen,
-  CustomerForm: CustomerFormScreen,
-  Measurements: MeasurementsScreen,
-  Orders: OrdersScreen,
-  Order: OrderScreen,
-  OrderForm: OrderFormScreen,
-  Settings: SettingsScreen,
-  ShopProfile: ShopFormScreen,
-  GarmentTypes: GarmentTypesScreen,
-  Contact: ContactScreen,
+  Dashboard: () => require('../screens/dashboard/DashboardScreen').default,
+  Customers: () => require('../screens/CustomersScreen').default,
+  Customer: () => require('../screens/CustomerScreen').default,
+  CustomerForm: () => require('../screens/CustomerFormScreen').default,
+  Measurements: () => require('../screens/MeasurementsScreen').default,
+  Orders: () => require('../screens/orders/OrdersScreen').default,
+  Order: () => require('../screens/order/OrderScreen').default,
+  OrderForm: () => require('../screens/orderForm/OrderFormScreen').default,
+  Settings: () => require('../screens/settings/SettingsScreen').default,
+  ShopProfile: () => require('../screens/settings/ShopFormScreen').default,
+  GarmentTypes: () => require('../screens/GarmentTypesScreen').default,
+  Contact: () => require('../screens/ContactScreen').default,
 };
 
 // Without an animation, a detached screen gets display: none. Its list would then measure nothing
@@ -69,8 +58,8 @@ export default function ShopStack() {
       onStateChange={({ routes }) => drafts.keepOnly(routes.map((route) => route.key))}
     >
       <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
-        {Object.entries(shop ? SHOP_SCREENS : FIRST_RUN_SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(shop ? SHOP_SCREENS : FIRST_RUN_SCREENS).map(([name, load]) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,18 +9,12 @@ import OrderRow from './OrderRow';
 export default function OrderList({ query, view, ...props }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { moved, toggle } = useStatusMoves();
-  const rows = useSteadyRows(query.data, moved, view);
+  const { isHolding, moved, toggle } = useStatusMoves();
+  const rows = useSteadyRows(query.data, isHolding, view);
   const open = useCallback((id) => navigation.push('Order', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) => (
-      <OrderRow
-        {...item}
-        movedTo={moved?.[item.id]}
-        today={today}
-        onOpen={open}
-        onToggle={toggle}
-      />
+      <OrderRow {...item} movedTo={moved[item.id]} today={today} onOpen={open} onToggle={toggle} />
     ),
     [moved, open, today, toggle],
   );

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
+import PaymentPrompt from '../../components/orders/PaymentPrompt';
 import { useToday } from '../../context/TodayContext';
 import { useRead } from '../../hooks/useRead';
+import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import { getDashboard } from '../../services/register/dashboard';
 import { SHORT_LIMITS } from './sections';
 import ShopBand from './ShopBand';
@@ -14,15 +16,31 @@ export default function DashboardScreen() {
   const today = useToday();
   const [limits, setLimits] = useState(SHORT_LIMITS);
   const query = useRead('dashboard', getDashboard, { today, limits });
+  const { isHolding, moved, toggle } = useStatusMoves();
+  const steady = useSteadyRows(query.data, isHolding, limits);
+  const [delivering, setDelivering] = useState(null);
   return (
     <View style={layout.fill}>
       <ShopBand />
       <View style={layout.fill}>
         <Loaded query={query}>
-          {(dashboard) => <WorkList dashboard={dashboard} limits={limits} onLimits={setLimits} />}
+          {(dashboard) => (
+            <WorkList
+              dashboard={dashboard}
+              steady={steady}
+              moved={moved}
+              limits={limits}
+              onLimits={setLimits}
+              onToggle={toggle}
+              onDeliver={setDelivering}
+            />
+          )}
         </Loaded>
       </View>
       <Shortcuts />
+      {delivering && (
+        <PaymentPrompt isDelivery order={delivering} onClose={() => setDelivering(null)} />
+      )}
     </View>
   );
 }

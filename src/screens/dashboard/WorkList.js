@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import OrderRow from '../../components/orders/OrderRow';
-import PaymentPrompt from '../../components/orders/PaymentPrompt';
 import PagedList from '../../components/PagedList';
-import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import { mayAnimate } from '../../services/device/feedback';
 import BackupReminder from './BackupReminder';
 import CountCards from './CountCards';
@@ -16,14 +14,11 @@ import WeekBars from './WeekBars';
 
 const typeOf = (item) => item.type;
 
-export default function WorkList({ dashboard, limits, onLimits }) {
+/** The counts come from `dashboard` and change at once. The rows come from `steady`, and wait. */
+function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeliver }) {
   const navigation = useNavigation();
   const list = useRef(null);
-  const [delivering, setDelivering] = useState(null);
-  const { moved, toggle } = useStatusMoves();
   const { counts } = dashboard;
-  // The counts change at once; the rows wait until the taps stop.
-  const steady = useSteadyRows(dashboard, moved, limits);
   const items = useMemo(() => dashboardItems(steady), [steady]);
   const open = useCallback((id) => navigation.navigate('Order', { id }), [navigation]);
 
@@ -39,11 +34,11 @@ export default function WorkList({ dashboard, limits, onLimits }) {
         return (
           <OrderRow
             {...order}
-            movedTo={moved?.[order.id]}
+            movedTo={moved[order.id]}
             today={steady.today}
             onOpen={open}
-            onToggle={toggle}
-            onDeliver={order.section === 'ready' ? setDelivering : undefined}
+            onToggle={onToggle}
+            onDeliver={order.section === 'ready' ? onDeliver : undefined}
           />
         );
       case 'counts':
@@ -84,12 +79,7 @@ export default function WorkList({ dashboard, limits, onLimits }) {
     }
   }
 
-  return (
-    <>
-      <PagedList ref={list} data={items} getItemType={typeOf} renderItem={renderItem} />
-      {delivering && (
-        <PaymentPrompt isDelivery order={delivering} onClose={() => setDelivering(null)} />
-      )}
-    </>
-  );
+  return <PagedList ref={list} data={items} getItemType={typeOf} renderItem={renderItem} />;
 }
+
+export default memo(WorkList);

@@ -8,8 +8,7 @@ import { useStatusMoves } from '../../hooks/useStatusMoves';
 /** The buttons rest just after a tap, since each takes the place of the one that was tapped. */
 export default function StatusActions({ order, onDeliver }) {
   const { t } = useTranslation();
-  const { moved, toggle } = useStatusMoves();
-  const resting = moved !== null;
+  const { isHolding: resting, toggle } = useStatusMoves();
   if (order.status === 'pending') {
     return (
       <MainButton
