@@ -198,6 +198,7 @@ test('an order is dialled and texted, and a PDF that cannot be shared is kept', 
   expect(printToFileAsync).toHaveBeenCalledWith({
     width: 595,
     height: 842,
+    textZoom: 100,
     html: expect.stringContaining('url(data:font/ttf;base64,'),
   });
 });

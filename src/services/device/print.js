@@ -5,7 +5,8 @@ import { adoptFile } from './files';
 import { shareFile } from './share';
 
 const PDF_FOLDER = 'pdf';
-const A4_POINTS = { width: 595, height: 842 };
+// A4 in points. Without textZoom, Android's text size setting would make each page overflow.
+const PAPER = { width: 595, height: 842, textZoom: 100 };
 
 /** Inlined, because the printing web view cannot read the app's assets in a release build. */
 export async function fontUrl(fontFile) {
@@ -14,7 +15,7 @@ export async function fontUrl(fontFile) {
 }
 
 export async function printDocument(html, name) {
-  const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+  const { uri } = await printToFileAsync({ html, ...PAPER });
   await adoptFile(uri, PDF_FOLDER, `${name}.pdf`);
   await shareFile(PDF_FOLDER, `${name}.pdf`, 'application/pdf');
 }
