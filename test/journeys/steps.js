@@ -22,7 +22,7 @@ export function exactly(text) {
   );
 }
 
-export const LANGUAGE_NAMES = { en: 'English', ur: 'اردو' };
+const LANGUAGE_NAMES = { en: 'English', ur: 'اردو' };
 
 export function stepsFor(user, language = 'en') {
   const t = wordsIn(language);
