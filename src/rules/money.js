@@ -24,6 +24,13 @@ export function readRupees(typed) {
 
 export const balanceOf = ({ totalPrice, advancePaid }) => totalPrice - advancePaid;
 
+/** An order's three amounts by name. After a later payment, what was paid is no longer an advance. */
+export const amountsOf = (order) => ({
+  total: order.totalPrice,
+  [order.events.some(({ type }) => type === 'paid') ? 'received' : 'advance']: order.advancePaid,
+  balance: balanceOf(order),
+});
+
 export function readPayment(typed, order) {
   const amount = readRupees(typed);
   if (amount === 0) throw new Problem('paymentEmpty');

@@ -33,6 +33,7 @@ const wholeOrder = (language) => async (user) => {
   await user.see(rupees('500'));
   await user.open('#1');
   await user.see(t('timeline.reopened'));
+  await user.seeLabel(`${t('money.received')}: ${rupees('2,500')}`);
   await user.see(t('timeline.awaitingPayment', { amount: rupees('500') }));
   await user.tap(t('payment.receive'));
   await user.choose(t('payment.all'));

@@ -71,6 +71,7 @@ export default {
     paid: 'Paid',
     total: 'Total',
     advance: 'Advance',
+    received: 'Received',
     balance: 'Balance',
     stillOwed: '{{amount}} is still owed.',
   },

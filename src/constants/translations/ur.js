@@ -72,6 +72,7 @@ export default {
     paid: 'ادا شدہ',
     total: 'کل رقم',
     advance: 'ایڈوانس',
+    received: 'وصول شدہ',
     balance: 'بقایا',
     stillOwed: '{{amount}} ابھی بقایا ہیں۔',
   },

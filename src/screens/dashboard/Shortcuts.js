@@ -7,7 +7,7 @@ import Footer from '../../components/Footer';
 import Icon from '../../components/Icon';
 import MainButton from '../../components/MainButton';
 import Touch from '../../components/Touch';
-import { palette, space } from '../../constants/theme';
+import { palette } from '../../constants/theme';
 
 const PLACES = [
   { screen: 'Customers', icon: 'people-outline', label: 'customers.title' },
@@ -48,7 +48,7 @@ function Shortcuts() {
 export default memo(Shortcuts);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   place: { alignItems: 'center', justifyContent: 'center', maxWidth: 68 },
   main: { flex: 1 },
 });

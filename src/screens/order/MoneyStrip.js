@@ -2,19 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { corners, palette, space } from '../../constants/theme';
-import { balanceOf } from '../../rules/money';
+import { amountsOf } from '../../rules/money';
 import { showRupees } from '../../utils/show';
 
 export default function MoneyStrip({ order }) {
   const { t } = useTranslation();
-  const amounts = {
-    total: order.totalPrice,
-    advance: order.advancePaid,
-    balance: balanceOf(order),
-  };
+
   return (
     <View style={styles.strip}>
-      {Object.entries(amounts).map(([name, amount]) => (
+      {Object.entries(amountsOf(order)).map(([name, amount]) => (
         <View
           key={name}
           accessible

@@ -1,4 +1,4 @@
-import { balanceOf } from '../../rules/money';
+import { amountsOf } from '../../rules/money';
 import { showDay, showItems, showRupees } from '../../utils/show';
 import { html } from './html';
 import { phoneHtml, shopHeader } from './page';
@@ -12,9 +12,10 @@ export function receipt({ t, language, shop }, order) {
     ['order.deliveryDate', showDay(t, order.deliveryDate)],
     ['order.status', t(`status.${order.status}`)],
     ['common.notes', order.notes],
-    ['money.total', showRupees(t, order.totalPrice)],
-    ['money.advance', showRupees(t, order.advancePaid)],
-    ['money.balance', showRupees(t, balanceOf(order))],
+    ...Object.entries(amountsOf(order)).map(([name, amount]) => [
+      `money.${name}`,
+      showRupees(t, amount),
+    ]),
   ];
   const rows = lines
     .filter(([, value]) => value)
