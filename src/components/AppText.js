@@ -1,17 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { faces, palette, tones, typeScale } from '../constants/theme';
 import { TEXT_START } from '../services/device/direction';
 import { hasUrdu, splitLatinRuns } from '../utils/script';
 
 /** Takes one string, and sets Urdu in Nastaliq and everything else, digits too, in Montserrat. */
-export default function AppText({
-  variant = 'body',
-  color = palette.ink,
-  centered,
-  style,
-  children,
-  ...props
-}) {
+function AppText({ variant = 'body', color = palette.ink, centered, style, children, ...props }) {
   const text = String(children);
   const isUrdu = hasUrdu(text);
   return (
@@ -33,6 +27,8 @@ export default function AppText({
     </Text>
   );
 }
+
+export default memo(AppText);
 
 const forEachVariant = (styleFor) =>
   StyleSheet.create(

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { corners, palette } from '../constants/theme';
 import { usePhotoUri } from '../hooks/usePhotoUri';
@@ -22,7 +22,7 @@ function StoredImage({ name, label, whole, placeholder }) {
 }
 
 /** A square of `size`, or with no size the whole picture. No photo or no file shows `icon`. */
-export default function Photo({ name, label, size, icon = 'image-outline' }) {
+function Photo({ name, label, size, icon = 'image-outline' }) {
   const placeholder = <Icon name={icon} size={size ? size / 2 : 48} />;
   return (
     <View style={[styles.frame, size ? { width: size, height: size } : styles.whole]}>
@@ -34,6 +34,8 @@ export default function Photo({ name, label, size, icon = 'image-outline' }) {
     </View>
   );
 }
+
+export default memo(Photo);
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, space, tones } from '../constants/theme';
 import AppText from './AppText';
 
-export default function Pill({ tone, style, children }) {
+function Pill({ tone, style, children }) {
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].ground }, style]}>
       <AppText variant="badge" color={tones[tone].ink} centered>
@@ -11,6 +12,8 @@ export default function Pill({ tone, style, children }) {
     </View>
   );
 }
+
+export default memo(Pill);
 
 const styles = StyleSheet.create({
   pill: {
