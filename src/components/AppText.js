@@ -4,7 +4,10 @@ import { faces, palette, tones, typeScale } from '../constants/theme';
 import { TEXT_START } from '../services/device/direction';
 import { hasUrdu, splitLatinRuns } from '../utils/script';
 
-/** Takes one string, and sets Urdu in Nastaliq and everything else, digits too, in Montserrat. */
+/**
+ * Takes one string, and sets Urdu in Nastaliq and everything else, digits too, in Montserrat.
+ * `color` is one of the theme's.
+ */
 function AppText({ variant = 'body', color = palette.ink, centered, style, children, ...props }) {
   const text = String(children);
   const isUrdu = hasUrdu(text);
