@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { test } from './fixtures';
+import { centreOf } from './user';
 
 export const TODAY = '2027-01-06';
 
@@ -15,18 +16,11 @@ export async function openShop(user, orders, { time = `${TODAY}T10:00`, ...shop 
   });
   await user.page.clock.install({ time: new Date(`${time}+05:00`) });
   await user.page.goto('/');
-  await user.pickFile('Restore', out);
-  await user.page.getByRole('button', { name: 'Cancel' }).waitFor({ timeout: 60_000 });
-  await user.tap('Restore');
+  await user.restore(out);
   await user.button(/^(New order|نیا آرڈر)$/).waitFor({ timeout: 60_000 });
   // Starts as every day does, without the toast that a restore ends with.
   await user.page.reload();
   await user.button(/^(Pending|زیرِ التوا): /).waitFor();
-}
-
-export async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return [x + width / 2, y + height / 2];
 }
 
 /** Two real touches at one place on the screen, whatever is there by the second. */

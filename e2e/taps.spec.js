@@ -1,6 +1,7 @@
 import { stepsFor } from '../test/journeys/steps';
 import { expect, test } from './fixtures';
-import { centreOf, doubleTap, due, openShop, TODAY } from './shops';
+import { doubleTap, due, openShop, TODAY } from './shops';
+import { centreOf } from './user';
 
 const timeline = (page) => page.getByRole('listitem');
 

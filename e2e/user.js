@@ -2,6 +2,11 @@
 import { expect } from '@playwright/test';
 import { exactly } from '../test/journeys/steps';
 
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
 export function browserUser(page) {
   // A dialog covers the screen, and comes after it in the page.
   const control = (role, name) => page.getByRole(role, { name: exactly(name) }).last();
@@ -73,6 +78,12 @@ export function browserUser(page) {
       await expect
         .poll(() => photo.evaluate((image) => [image.naturalWidth, image.naturalHeight]))
         .toEqual([width, height]);
+    },
+    /** Picks a backup, waits for its check, and confirms. */
+    async restore(file, wait = { timeout: 60_000 }) {
+      await pickFile('Restore', file);
+      await control('button', 'Cancel').waitFor(wait);
+      await tap('Restore');
     },
     async backUp() {
       const [download] = await Promise.all([page.waitForEvent('download'), tap('Back up')]);

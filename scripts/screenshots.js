@@ -24,9 +24,7 @@ async function tour(page, language, backup) {
     await page.screenshot({ path: `docs/screenshots/${name}-${language}.png` });
   }
 
-  await user.pickFile('Restore', backup);
-  await user.seeButton('Cancel');
-  await user.tap('Restore');
+  await user.restore(backup);
   await user.seeButton(t('order.new'));
   await page
     .getByRole('button', { name: t('moves.markDone') })
