@@ -108,6 +108,41 @@ test('Undo is announced, and is offered for about six seconds', async ({ user, p
   await user.notSee('Undo');
 });
 
+test('marking done gives one haptic tick', async ({ user, page }) => {
+  await openShop(user, due(1, TODAY));
+  await page.evaluate(() => {
+    window.ticks = 0;
+    navigator.vibrate = () => (window.ticks += 1);
+  });
+  await doubleTap(user, 'Mark done: #1 Customer 1');
+  await user.seeButton('Mark delivered: #1 Customer 1');
+  expect(await page.evaluate(() => window.ticks)).toBe(1);
+});
+
+test('with storage full the row stays pending and says so, and works once there is room', async ({
+  user,
+  page,
+  context,
+  baseURL,
+}) => {
+  const steps = stepsFor(user);
+  const browser = await context.newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    browser.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
+  await openShop(user, due(1, TODAY));
+  await setQuota(1);
+  await user.tap('Mark done: #1 Customer 1');
+  await user.see(steps.t('problems.saveFailed'));
+  await steps.seeCounts(1, 1, 0);
+
+  await setQuota(undefined);
+  await user.tap('Mark done: #1 Customer 1');
+  await steps.seeCounts(1, 0, 1);
+  await page.reload();
+  await user.open('#1');
+  await expect(timeline(page)).toHaveText([/Placed/, /Marked done/, /Waiting for pickup/]);
+});
+
 for (const [reducedMotion, isAnimated] of [
   ['no-preference', true],
   ['reduce', false],
