@@ -219,7 +219,7 @@ export const everydayJourneys = {
   },
 
   async 'a version 1 backup is restored on the first-run screen'(user) {
-    await user.pickFile('Restore', 'test/fixtures/version1-backup.db');
+    await user.pickFile('Restore', 'test/fixtures/version1-plain/backup.db');
     await user.see('Sample Tailors (made up)');
     await user.tap('Restore');
     await stepsFor(user).seeCounts(3, 2, 4);

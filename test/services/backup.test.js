@@ -16,7 +16,7 @@ import { openRegister } from '../../src/services/database/openRegister';
 import { openDatabaseCopy } from '../../src/services/device/databaseFiles';
 import { deleteFile, listFiles } from '../../src/services/device/files';
 import { PHOTO_FOLDER } from '../../src/services/register/photos';
-import version1 from '../fixtures/version1.json';
+import version1 from '../fixtures/version1-plain/records.json';
 import { failEachStatement } from '../support/fullDisk';
 import { newPhone } from '../support/setUp';
 import { openShop, storePhoto } from '../support/shop';
@@ -166,7 +166,7 @@ describe('a bad file is refused with its cause', () => {
 describe('format version 1 opens whole', () => {
   test('as a database', async () => {
     fs.copyFileSync(
-      'test/fixtures/version1-register.db',
+      'test/fixtures/version1-plain/register.db',
       phoneStorage.path('documents', 'register.db'),
     );
     const { photos, ...records } = version1;
@@ -175,7 +175,7 @@ describe('format version 1 opens whole', () => {
 
   test('as a backup', async () => {
     const register = await openRegister();
-    await restoreFrom(register, uriOf('test/fixtures/version1-backup.db'));
+    await restoreFrom(register, uriOf('test/fixtures/version1-plain/backup.db'));
     expect(await register.read(dumpRegister)).toMatchObject(version1);
   });
 });
