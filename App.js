@@ -1,4 +1,5 @@
 import { I18nextProvider } from 'react-i18next';
+import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame';
 import CrashBoundary from './src/components/CrashBoundary';
@@ -17,20 +18,22 @@ export default function App() {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <I18nextProvider i18n={i18n}>
         <AppFrame>
-          <RegisterProvider Failure={FailureScreen}>
-            <CrashBoundary>
-              <TodayProvider>
-                <OutboxProvider>
-                  <ToastProvider>
-                    <PaperTheme>
-                      <ShopStack />
-                    </PaperTheme>
-                    <ToastBar />
-                  </ToastProvider>
-                </OutboxProvider>
-              </TodayProvider>
-            </CrashBoundary>
-          </RegisterProvider>
+          <PaperTheme>
+            <RegisterProvider Failure={FailureScreen}>
+              <CrashBoundary>
+                <TodayProvider>
+                  <OutboxProvider>
+                    <ToastProvider>
+                      <Portal.Host>
+                        <ShopStack />
+                      </Portal.Host>
+                      <ToastBar />
+                    </ToastProvider>
+                  </OutboxProvider>
+                </TodayProvider>
+              </CrashBoundary>
+            </RegisterProvider>
+          </PaperTheme>
         </AppFrame>
       </I18nextProvider>
     </SafeAreaProvider>

@@ -54,10 +54,20 @@ module.exports = [
       ],
     },
   },
+  { files: ['src/services/device/**'], languageOptions: { globals: { ErrorUtils: 'readonly' } } },
   { files: ['src/**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
     files: ['*.config.js', '{bench,e2e,scripts,support-server,test}/**'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
+  },
+  {
+    files: ['scripts/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [{ target: './scripts', from: ['./bench', './e2e', './test'] }] },
+      ],
+    },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   // Playwright's fixtures call a function named `use`.

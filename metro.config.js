@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The cache would otherwise keep the EXPO_PUBLIC_ settings of an earlier build.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_SUPPORT_URL} ${process.env.EXPO_PUBLIC_SUPPORT_EMAIL}`;
+
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

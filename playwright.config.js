@@ -1,12 +1,15 @@
+const { PORT } = require('./e2e/site');
 const { launchOptions, PHONE } = require('./scripts/chromium');
 
-const PORT = 8391;
+// The tests make their shops with the app's own services, in the browser's time zone.
+process.env.TZ = PHONE.timezoneId;
+require('./scripts/node/standIns');
 
 module.exports = {
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
-  timeout: 120_000,
+  workers: '100%',
+  timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: {
@@ -16,5 +19,5 @@ module.exports = {
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  webServer: { command: 'node scripts/serve.js', port: PORT, env: { PORT } },
+  webServer: { command: 'node e2e/site.js', port: PORT },
 };

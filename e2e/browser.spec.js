@@ -1,8 +1,11 @@
-import { execFileSync } from 'node:child_process';
-import { stepsFor } from '../test/journeys/steps';
+import { pathToFileURL } from 'node:url';
+import { browserUser } from '../scripts/drive/browserUser';
+import { stepsFor } from '../scripts/drive/steps';
+import { dumpRegister } from '../scripts/faults/audit';
+import { restoreFrom } from '../scripts/node/restoreFrom';
+import { openRegister } from '../src/services/database/openRegister';
 import { expect, test } from './fixtures';
 import { due, openShop, scrollBy, TODAY } from './shops';
-import { browserUser } from './user';
 
 test('a second tab says why it cannot open, and works once the first is closed', async ({
   user,
@@ -29,10 +32,8 @@ test('the browser is asked to keep the data', async ({ user, page }) => {
 
 test("a browser's backup, photo included, passes the phone's checks and restores there", async ({
   user,
-  page,
 }) => {
   const steps = stepsFor(user);
-  await page.goto('/');
   await steps.setUpShop('مدینہ ٹیلرز');
   await user.tap('New customer');
   await steps.fillCustomer("علی 🧵 O'Neil");
@@ -42,9 +43,9 @@ test("a browser's backup, photo included, passes the phone's checks and restores
   await steps.back();
   await steps.back();
   await user.tap('Settings');
-  const restored = JSON.parse(
-    execFileSync(process.execPath, ['e2e/restoreOnPhone.js', await user.backUp()]),
-  );
+  const onPhone = await openRegister();
+  await restoreFrom(onPhone, pathToFileURL(await user.backUp()).href);
+  const restored = await onPhone.query(dumpRegister);
   expect(restored).toMatchObject({
     shop: [{ name: 'مدینہ ٹیلرز' }],
     customer: [{ name: "علی 🧵 O'Neil" }],

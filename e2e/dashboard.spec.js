@@ -1,4 +1,4 @@
-import { stepsFor, wordsIn } from '../test/journeys/steps';
+import { stepsFor, wordsIn } from '../scripts/drive/steps';
 import { expect, test } from './fixtures';
 import { due, openShop, scrollBy, TODAY } from './shops';
 

@@ -1,5 +1,9 @@
-import { test as base, expect } from '@playwright/test';
-import { browserUser } from './user';
+import { expect, test as base } from '@playwright/test';
+import fs from 'node:fs';
+import { placeFiles, registerHeader } from '../scripts/drive/browserStorage';
+import { browserUser } from '../scripts/drive/browserUser';
+import { phoneStorage } from '../scripts/node/phoneStorage';
+import { PORT } from './site';
 
 // Headless Chromium shows no print preview and has no WhatsApp, so these note what they were given.
 function noteHandOvers() {
@@ -9,7 +13,17 @@ function noteHandOvers() {
 
 /** Every test also fails on an uncaught error, or on any request that leaves the app's origin. */
 export const test = base.extend({
-  async user({ page, context, baseURL }, use) {
+  header: [
+    async ({ browser }, use) => {
+      const page = await browser.newPage({ baseURL: `http://localhost:${PORT}` });
+      const header = await registerHeader(page);
+      await page.close();
+      await use(header);
+    },
+    { scope: 'worker' },
+  ],
+
+  async user({ page, context, baseURL, header }, use) {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
     context.on('request', (request) => {
@@ -17,7 +31,15 @@ export const test = base.extend({
       if (origin !== baseURL && protocol !== 'data:') faults.push(request.url());
     });
     await context.addInitScript(noteHandOvers);
-    await use(browserUser(page));
+    const root = phoneStorage.use();
+    /** Starts the app, with whatever `prepare` has put on the stand-in phone. */
+    async function start(prepare) {
+      await prepare?.();
+      if (prepare) await placeFiles(page, header, phoneStorage.path('documents'));
+      await page.goto('/');
+    }
+    await use({ ...browserUser(page), start });
+    fs.rmSync(root, { recursive: true });
     expect(faults).toEqual([]);
   },
 });

@@ -3,8 +3,5 @@ import { everydayJourneys } from '../test/journeys/everyday';
 import { expect, test } from './fixtures';
 
 for (const [name, journey] of Object.entries({ ...acceptanceChecks, ...everydayJourneys })) {
-  test(name, async ({ user }) => {
-    await user.page.goto('/');
-    await journey(user, expect);
-  });
+  test(name, ({ user }) => journey(user, expect));
 }

@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { wordsIn } from '../test/journeys/steps';
+import { wordsIn } from '../scripts/drive/steps';
 import { expect, test } from './fixtures';
 import { due, openShop, TODAY } from './shops';
 

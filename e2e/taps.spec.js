@@ -1,7 +1,7 @@
-import { stepsFor } from '../test/journeys/steps';
+import { centreOf } from '../scripts/drive/browserUser';
+import { stepsFor } from '../scripts/drive/steps';
 import { expect, test } from './fixtures';
 import { doubleTap, due, openShop, TODAY } from './shops';
-import { centreOf } from './user';
 
 const timeline = (page) => page.getByRole('listitem');
 
@@ -132,7 +132,7 @@ test('with storage full the row stays pending and says so, and works once there 
   await openShop(user, due(1, TODAY));
   await setQuota(1);
   await user.tap('Mark done: #1 Customer 1');
-  await user.see(steps.t('problems.saveFailed'));
+  await user.see(steps.t('problems.storageFull'));
   await steps.seeCounts(1, 1, 0);
 
   await setQuota(undefined);

@@ -1,15 +1,14 @@
 // Builds the app for the given platforms into dist/, with no network and no SDK.
 const { execFileSync } = require('node:child_process');
 
-function exportApp(platform, { project = '.', out = `dist/${platform}` } = {}) {
-  // Metro's cache would otherwise keep the EXPO_PUBLIC_ settings of an earlier build.
-  const options = ['--platform', platform, '--output-dir', out, '--clear'];
+function exportApp(platform, { project = '.', out = `dist/${platform}`, env } = {}) {
+  const options = ['--platform', platform, '--output-dir', out];
   // Hermes' compiler is not shipped for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') options.push('--no-bytecode');
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
     cwd: project,
     stdio: 'inherit',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
 }
 

@@ -1,5 +1,5 @@
 // Kills the app's services with SIGKILL at random moments, and checks what is on disk afterwards.
-require('./node/register');
+require('./node/loadApp');
 const assert = require('node:assert/strict');
 const { spawn } = require('node:child_process');
 const { once } = require('node:events');
@@ -40,7 +40,7 @@ async function runAndKill(random, settings, longestMs) {
 
 async function withRegister(task) {
   const register = await openRegister();
-  await register.read(auditRegister);
+  await register.query(auditRegister);
   return task(register).finally(register.close);
 }
 
@@ -65,7 +65,7 @@ async function killDuringWrites(random, rounds) {
   for (let round = 0; round < rounds; round += 1) {
     for (const step of await runAndKill(random, {}, 60)) acknowledged.set(step.customerId, step);
     if (fs.statSync(phoneStorage.path('documents', 'register.db-journal')).size > 0) midWrite += 1;
-    await withRegister((register) => register.read((sql) => checkAcknowledged(sql, acknowledged)));
+    await withRegister((register) => register.query((sql) => checkAcknowledged(sql, acknowledged)));
   }
   console.log(
     `${rounds} kills during writes, ${midWrite} of them inside a transaction: nothing lost.`,
@@ -88,18 +88,18 @@ async function killDuringRestores(random, rounds) {
     });
     phoneStorage.use(root);
     await withRegister((register) => restoreFrom(register, pathToFileURL(out).href));
-    const dump = await withRegister((register) => register.read(dumpRegister));
+    const dump = await withRegister((register) => register.query(dumpRegister));
     backups[dump.shop[0].name] = pathToFileURL(out).href;
     shops[dump.shop[0].name] = dump;
   }
   for (let round = 0; round < rounds; round += 1) {
     const last = (await runAndKill(random, { backups }, 200)).pop();
     await withRegister(async (register) => {
-      const dump = await register.read(dumpRegister);
+      const dump = await register.query(dumpRegister);
       const { name } = dump.shop[0];
       assert.deepEqual(dump, shops[name], 'The register is neither of the two shops');
       if (last.restored) assert.equal(name, last.restored, 'An acknowledged restore is missing');
-      const replaced = await checkBackup(await register.read(replacedCopyUri));
+      const replaced = await checkBackup(await register.query(replacedCopyUri));
       assert.notEqual(replaced.summary.shopName, name, 'The replaced data cannot be brought back');
       await replaced.close();
     });

@@ -1,5 +1,5 @@
 // Writes a backup of a made-up shop, which Restore opens.
-require('./node/register');
+require('./node/loadApp');
 const { parseArgs } = require('node:util');
 const { writeSampleBackup } = require('./sampleShop');
 

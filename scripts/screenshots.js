@@ -2,13 +2,13 @@
 const { launchOptions, PHONE } = require('./chromium');
 
 process.env.TZ = PHONE.timezoneId;
-require('./node/register');
+require('./node/loadApp');
 const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
-const { browserUser } = require('../e2e/user');
-const { wordsIn } = require('../test/journeys/steps');
+const { browserUser } = require('./drive/browserUser');
+const { wordsIn } = require('./drive/steps');
 const { writeSampleBackup } = require('./sampleShop');
 const { serve } = require('./serve');
 

@@ -70,17 +70,16 @@ const HEADERS = {
   Connection: 'close',
 };
 
-/** An HTTP server that keeps each Contact us message as a file in `folder`. */
-const createSupportServer = (folder) =>
-  http.createServer(
-    { requestTimeout: 15_000, headersTimeout: 10_000 },
-    async (request, response) => {
-      const status = await statusFor(request, folder).catch((error) => {
-        console.error(error.message);
-        return 500;
-      });
-      response.writeHead(status, HEADERS).end();
-    },
-  );
+/** A request handler that keeps each Contact us message as a file in `folder`. */
+const answerSupport = (folder) => async (request, response) => {
+  const status = await statusFor(request, folder).catch((error) => {
+    console.error(error.message);
+    return 500;
+  });
+  response.writeHead(status, HEADERS).end();
+};
 
-module.exports = { createSupportServer };
+const createSupportServer = (folder) =>
+  http.createServer({ requestTimeout: 15_000, headersTimeout: 10_000 }, answerSupport(folder));
+
+module.exports = { answerSupport, createSupportServer };

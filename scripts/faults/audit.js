@@ -1,7 +1,8 @@
 const assert = require('node:assert/strict');
 const { createHash } = require('node:crypto');
+const { PHOTO_FOLDER } = require('../../src/rules/photos');
 const { readFile } = require('../../src/services/device/files');
-const { listPhotosInUse, PHOTO_FOLDER } = require('../../src/services/register/photos');
+const { listPhotosInUse } = require('../../src/services/register/photos');
 const { listEvents } = require('../../src/services/register/timeline');
 
 const RECORDS = [

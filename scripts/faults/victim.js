@@ -1,12 +1,12 @@
 // Runs the app's services without end, reporting each step, until killTest.js kills it.
-require('../node/register');
+require('../node/loadApp');
 const fs = require('node:fs');
 const { checkBackup } = require('../../src/services/backup/checkBackup');
 const { restoreBackup } = require('../../src/services/backup/restore');
 const { openRegister } = require('../../src/services/database/openRegister');
 const { addCustomer, deleteCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
-const { editOrder, placeOrder } = require('../../src/services/register/orders');
+const { editOrder, bookOrder } = require('../../src/services/register/orders');
 const { moveOrder, receivePayment } = require('../../src/services/register/orderStatus');
 const { getShop } = require('../../src/services/register/shop');
 const { phoneStorage } = require('../node/phoneStorage');
@@ -17,11 +17,11 @@ const report = (step) => fs.writeSync(1, `${JSON.stringify(step)}\n`);
 
 async function serveCustomers(register, random) {
   for (;;) {
-    const customerId = await register.write((sql) => addCustomer(sql, madeUpCustomer(random, 50)));
+    const customerId = await register.write((tx) => addCustomer(tx, madeUpCustomer(random, 50)));
     const saved = { customerId, sets: 0, events: 0 };
     report(saved);
     const set = { garmentTypeId: 'frock', unit: 'in', ...madeUpMeasurements(random) };
-    await register.write((sql) => saveMeasurementSet(sql, customerId, set));
+    await register.write((tx) => saveMeasurementSet(tx, customerId, set));
     report(Object.assign(saved, { sets: 1 }));
 
     const order = {
@@ -34,13 +34,13 @@ async function serveCustomers(register, random) {
     };
     let id;
     const steps = [
-      [1, async (sql) => (id = await placeOrder(sql, order))],
-      [1, (sql) => editOrder(sql, id, { ...order, advancePaid: 500 })],
-      [1, (sql) => receivePayment(sql, id, 500)],
-      [1, (sql) => moveOrder(sql, id, 'done')],
-      [1, (sql) => moveOrder(sql, id, 'reopened')],
-      [1, (sql) => moveOrder(sql, id, 'done')],
-      [2, (sql) => moveOrder(sql, id, 'delivered', 1500)],
+      [1, async (tx) => (id = await bookOrder(tx, order))],
+      [1, (tx) => editOrder(tx, id, { ...order, advancePaid: 500 })],
+      [1, (tx) => receivePayment(tx, id, 500)],
+      [1, (tx) => moveOrder(tx, id, 'done')],
+      [1, (tx) => moveOrder(tx, id, 'reopened')],
+      [1, (tx) => moveOrder(tx, id, 'done')],
+      [2, (tx) => moveOrder(tx, id, 'delivered', 1500)],
     ];
     for (const [events, step] of steps.slice(0, random.between(1, steps.length))) {
       await register.write(step);
@@ -48,7 +48,7 @@ async function serveCustomers(register, random) {
     }
     if (random.chance(30)) {
       report({ ...saved, deletion: 'begun' });
-      await register.write((sql) => deleteCustomer(sql, customerId));
+      await register.write((tx) => deleteCustomer(tx, customerId));
       report({ ...saved, deletion: 'done' });
     }
   }
@@ -57,7 +57,7 @@ async function serveCustomers(register, random) {
 /** Restores whichever of the two backups the register does not hold, again and again. */
 async function swapShops(register, backups) {
   for (;;) {
-    const { name } = await register.read(getShop);
+    const { name } = await register.query(getShop);
     const [next, uri] = Object.entries(backups).find(([shopName]) => shopName !== name);
     const checked = await checkBackup(uri);
     report({ restoring: next });

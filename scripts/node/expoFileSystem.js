@@ -26,6 +26,9 @@ class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
+  async text() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
   async base64() {
     return fs.readFileSync(this.path, 'base64');
   }

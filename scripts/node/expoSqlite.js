@@ -17,23 +17,31 @@ async function openDatabaseAsync(name, options, directory) {
   const database = new Database(name === ':memory:' ? name : path.join(folder, name));
   // As on a phone, and unlike better-sqlite3's own default.
   database.pragma('foreign_keys = OFF');
-  const prepared = new Map();
+  // expo-sqlite does not turn on SQLite's defensive mode either.
+  database.unsafeMode();
 
-  const statement = (method) => async (source, parameters) => {
-    const values = unprefixed(parameters);
-    sqliteProbe.onStatement?.(source, values, database);
-    if (method === 'exec') return void database.exec(source);
-    if (source.startsWith('PRAGMA') || !prepared.has(source))
-      prepared.set(source, database.prepare(source));
-    return prepared.get(source)[method](values) ?? null;
-  };
+  async function prepareAsync(source) {
+    const statement = database.prepare(source);
+    return {
+      async executeAsync(parameters) {
+        const values = unprefixed(parameters);
+        sqliteProbe.onStatement?.(source, values, database);
+        if (!statement.reader) return { ...statement.run(values), getAllAsync: async () => [] };
+        const rows = statement.all(values);
+        return { changes: 0, getAllAsync: async () => rows };
+      },
+      async finalizeAsync() {},
+    };
+  }
 
   return {
     database,
-    execAsync: statement('exec'),
-    runAsync: statement('run'),
-    getAllAsync: statement('all'),
-    getFirstAsync: statement('get'),
+    prepareAsync,
+    async execAsync(source) {
+      sqliteProbe.onStatement?.(source, {}, database);
+      database.exec(source);
+    },
+    isInTransactionAsync: async () => database.inTransaction,
     closeAsync: async () => void database.close(),
   };
 }

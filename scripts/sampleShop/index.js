@@ -1,14 +1,14 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { GARMENT_PRESETS } = require('../../src/constants/garments');
+const { PHOTO_FOLDER } = require('../../src/rules/photos');
 const { makeBackup } = require('../../src/services/backup/backUp');
 const { openRegister } = require('../../src/services/database/openRegister');
 const { writeFile } = require('../../src/services/device/files');
 const { addCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
-const { editOrder, placeOrder } = require('../../src/services/register/orders');
+const { bookOrder, editOrder } = require('../../src/services/register/orders');
 const { moveOrder } = require('../../src/services/register/orderStatus');
-const { PHOTO_FOLDER } = require('../../src/services/register/photos');
 const { saveShop } = require('../../src/services/register/shop');
 const { dayOf } = require('../../src/utils/days');
 const { phoneStorage } = require('../node/phoneStorage');
@@ -19,7 +19,7 @@ const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
 const SHOP_NAMES = { en: 'Sample Tailors (made up)', ur: 'نمونہ ٹیلرز (فرضی)' };
 
-const at = (sql, now) => ({ ...sql, now });
+const at = (tx, now) => ({ ...tx, now });
 
 /** One small picture stands for every photo, with a tail that makes each file different. */
 async function storeSwatch(random) {
@@ -53,7 +53,7 @@ function planOrders(random, { orders, pending, now }) {
   }).sort((first, second) => first.placed - second.placed);
 }
 
-async function addOrder(sql, random, customer, { status, due, placed }) {
+async function addOrder(tx, random, customer, { status, due, placed }) {
   const quantity = random.pick([1, 1, 1, 2, 2, 3]);
   const totalPrice = quantity * random.between(12, 60) * 100;
   const advancePaid = random.pick([0, 500, 1000, totalPrice]);
@@ -67,14 +67,14 @@ async function addOrder(sql, random, customer, { status, due, placed }) {
     orderDate: dayOf(placed),
   };
   const promised = random.chance(8) ? due - 2 * DAY : due;
-  const id = await placeOrder(at(sql, placed), { ...typed, deliveryDate: dayOf(promised) });
+  const id = await bookOrder(at(tx, placed), { ...typed, deliveryDate: dayOf(promised) });
   if (promised !== due)
-    await editOrder(at(sql, placed + DAY), id, { ...typed, deliveryDate: dayOf(due) });
+    await editOrder(at(tx, placed + DAY), id, { ...typed, deliveryDate: dayOf(due) });
   if (status === 'pending') return;
-  await moveOrder(at(sql, due - random.between(0, 2) * DAY - random.between(0, HOUR)), id, 'done');
+  await moveOrder(at(tx, due - random.between(0, 2) * DAY - random.between(0, HOUR)), id, 'done');
   if (status === 'done') return;
   const payment = totalPrice > advancePaid && random.chance(97) ? totalPrice - advancePaid : null;
-  await moveOrder(at(sql, due + random.between(0, 5 * HOUR)), id, 'delivered', payment);
+  await moveOrder(at(tx, due + random.between(0, 5 * HOUR)), id, 'delivered', payment);
 }
 
 /** Fills an empty register with a made-up shop, through the app's own services. */
@@ -89,8 +89,8 @@ async function fillShop(register, random, options) {
   } = options;
   const pending = options.pending ?? Math.min(300, Math.floor(orders / 10));
   const plan = planOrders(random, { orders, pending, now });
-  await register.write(async (sql) => {
-    const opening = at(sql, plan[0]?.placed ?? now);
+  await register.write(async (tx) => {
+    const opening = at(tx, plan[0]?.placed ?? now);
     await saveShop(opening, { name: SHOP_NAMES[language], language, defaultUnit: 'in' });
     const people = [];
     while (people.length < customers) {
@@ -104,7 +104,7 @@ async function fillShop(register, random, options) {
       });
       people.push({ id, garment });
     }
-    for (const order of plan) await addOrder(sql, random, random.pick(people), order);
+    for (const order of plan) await addOrder(tx, random, random.pick(people), order);
   });
 }
 
@@ -113,7 +113,7 @@ async function writeBackupOf({ out, ...registerOptions }, fill) {
   const root = phoneStorage.use();
   const register = await openRegister(registerOptions);
   try {
-    await register.read((sql) => sql.exec('PRAGMA cache_size = -500000'));
+    await register.hold((sql) => sql.exec('PRAGMA cache_size = -500000'));
     await fill(register);
     const { folder, name } = await makeBackup(register);
     fs.copyFileSync(phoneStorage.path('documents', folder, name), out);

@@ -1,72 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { faces, palette, tones, typeScale } from '../constants/theme';
-import { TEXT_START } from '../services/device/direction';
-import { hasUrdu, splitLatinRuns } from '../utils/script';
+import { palette } from '../constants/theme';
+import { typeset } from './typeset';
 
-/**
- * Takes one string, and sets Urdu in Nastaliq and everything else, digits too, in Montserrat.
- * `color` is one of the theme's.
- */
+/** Takes one string. `color` is one of the theme's. */
 function AppText({ variant = 'body', color = palette.ink, centered, style, children, ...props }) {
-  const text = String(children);
-  const isUrdu = hasUrdu(text);
+  const type = typeset(children, variant, color);
   return (
-    <Text
-      {...props}
-      style={[(isUrdu ? urdu : latin)[variant], centered && styles.centered, inks[color], style]}
-    >
-      {isUrdu
-        ? splitLatinRuns(text).map((run, index) =>
-            index % 2 ? (
-              <Text key={index} style={latinRun[variant]}>
-                {run}
-              </Text>
-            ) : (
-              run
-            ),
-          )
-        : text}
+    <Text {...props} style={[type.style, centered && styles.centered, style]}>
+      {type.runs}
     </Text>
   );
 }
 
 export default memo(AppText);
-
-const forEachVariant = (styleFor) =>
-  StyleSheet.create(
-    Object.fromEntries(Object.entries(typeScale).map(([name, scale]) => [name, styleFor(scale)])),
-  );
-
-const latinFace = ({ size, bold }) => ({
-  fontFamily: bold ? faces.bold : faces.regular,
-  fontSize: size,
-});
-
-const latinRun = forEachVariant(latinFace);
-
-const latin = forEachVariant((scale) => ({
-  ...latinFace(scale),
-  lineHeight: Math.round(scale.size * 1.35),
-  textAlign: TEXT_START,
-  flexShrink: 1,
-  maxWidth: '100%',
-}));
-
-// Nastaliq's strokes reach far outside a Latin line. The box is made large enough not to cut
-// them, and negative margins give most of the extra room back.
-const urdu = forEachVariant(({ size, bold }) => ({
-  fontFamily: faces.urdu,
-  fontSize: bold ? size + 1 : size,
-  lineHeight: Math.round(size * 2.5),
-  marginVertical: -Math.round(size * 0.25),
-  paddingHorizontal: 3,
-  textAlign: TEXT_START,
-  flexShrink: 1,
-  maxWidth: '100%',
-}));
-
-const COLORS = [...Object.values(palette), ...Object.values(tones).map((tone) => tone.ink)];
-const inks = StyleSheet.create(Object.fromEntries(COLORS.map((color) => [color, { color }])));
 
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

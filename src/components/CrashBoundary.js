@@ -1,4 +1,5 @@
 import { Component } from 'react';
+import { noteFailure } from '../services/errorLog';
 import FailureScreen from './FailureScreen';
 
 export default class CrashBoundary extends Component {
@@ -6,6 +7,10 @@ export default class CrashBoundary extends Component {
 
   static getDerivedStateFromError() {
     return { hasCrashed: true };
+  }
+
+  componentDidCatch(error) {
+    noteFailure(error, 'crashed');
   }
 
   render() {

@@ -1,46 +1,37 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
-import { palette, space } from '../constants/theme';
-import AppText from './AppText';
-import Icon from './Icon';
-import RaisedKey from './RaisedKey';
+import { useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { corners, KEY_EDGE, palette } from '../constants/theme';
+import { springTo } from '../services/device/feedback';
+import Button from './Button';
+import { layout } from './layout';
 
-/** `busy` and `resting` both ignore taps; only `disabled` also looks switched off. */
-export default function MainButton({
-  label,
-  icon,
-  danger,
-  busy,
-  resting,
-  disabled,
-  style,
-  onPress,
-}) {
+/**
+ * Stands on a darker edge, and sinks into it when pressed.
+ * `busy` and `resting` both ignore taps; only `disabled` also looks switched off.
+ */
+export default function MainButton({ danger, resting, disabled, style, ...props }) {
+  const [sink] = useState(() => new Animated.Value(0));
   return (
-    <RaisedKey
-      label={label}
-      onPress={onPress}
-      disabled={Boolean(busy || resting || disabled)}
-      style={[style, disabled && styles.disabled]}
-      edgeColor={danger ? palette.dangerEdge : palette.brandEdge}
-      faceStyle={[styles.face, danger && styles.danger]}
-    >
-      {busy && <ActivityIndicator size={18} color={palette.onBrand} aria-hidden />}
-      {icon && !busy && <Icon name={icon} size={20} color={palette.onBrand} />}
-      <AppText variant="strong" color={palette.onBrand} centered>
-        {label}
-      </AppText>
-    </RaisedKey>
+    <View style={[style, disabled && styles.disabled]}>
+      <View style={[layout.keyEdge, danger ? styles.dangerEdge : styles.edge]} />
+      <Button
+        {...props}
+        mode="contained"
+        variant="strong"
+        color={palette.onBrand}
+        disabled={Boolean(props.busy || resting || disabled)}
+        onPressIn={() => springTo(sink, KEY_EDGE - 1)}
+        onPressOut={() => springTo(sink, 0)}
+        style={[styles.face, danger && styles.danger, { transform: [{ translateY: sink }] }]}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  face: {
-    backgroundColor: palette.brand,
-    gap: 6,
-    paddingHorizontal: 12,
-    paddingVertical: space.xs,
-  },
+  edge: { backgroundColor: palette.brandEdge },
+  dangerEdge: { backgroundColor: palette.dangerEdge },
+  face: { backgroundColor: palette.brand, borderRadius: corners.button, marginBottom: KEY_EDGE },
   danger: { backgroundColor: palette.danger },
   disabled: { opacity: 0.5 },
 });

@@ -8,8 +8,8 @@ const NO_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = { resting: 40, scrolled: 250 };
 const idOf = (row) => row.id;
 
-/** A virtualized list that reads the next page of `query` as its end comes near. */
-export default function PagedList({ query, ...props }) {
+/** A virtualized list that reads the next page of `lookup` as its end comes near. */
+export default function PagedList({ lookup, ...props }) {
   const [hasScrolled, setScrolled] = useState(false);
   return (
     <FlashList
@@ -21,16 +21,16 @@ export default function PagedList({ query, ...props }) {
       drawDistance={hasScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.resting}
       onScroll={hasScrolled ? undefined : () => setScrolled(true)}
       onEndReachedThreshold={1}
-      onEndReached={() => query?.hasNextPage && readNextPage(query)}
+      onEndReached={() => lookup?.hasNextPage && readNextPage(lookup)}
       {...props}
     />
   );
 }
 
 // A refresh may be running, and must neither be cancelled nor swallow this request.
-async function readNextPage(query) {
-  if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-  query.fetchNextPage({ cancelRefetch: false });
+async function readNextPage(lookup) {
+  if (lookup.isRefetching) await lookup.refetch({ cancelRefetch: false });
+  lookup.fetchNextPage({ cancelRefetch: false });
 }
 
 // The last row can be scrolled clear of the toast.

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '../constants/theme';
 import AppText from './AppText';
+import Card from './Card';
 import { layout } from './layout';
 
 /** A title, with an optional note at the end of its line, over a card. */
@@ -17,7 +18,7 @@ export default function Section({ title, note, children }) {
           </AppText>
         )}
       </View>
-      {children && <View style={layout.card}>{children}</View>}
+      {children && <Card>{children}</Card>}
     </View>
   );
 }

@@ -6,10 +6,14 @@ const DOUBLE_TAP_MS = 450;
 
 let raiseAt = null;
 
-export function shieldTap({ nativeEvent: { pageX, pageY } = {} }) {
-  // A keyboard or a screen reader presses at no position.
-  if (pageX || pageY) raiseAt?.({ x: pageX, y: pageY });
-}
+/** Makes a press handler that raises the shield first. */
+export const shielded =
+  (onPress) =>
+  ({ nativeEvent: { pageX, pageY } = {} }) => {
+    // A keyboard or a screen reader presses at no position.
+    if (pageX || pageY) raiseAt?.({ x: pageX, y: pageY });
+    onPress();
+  };
 
 /**
  * Covers the spot that was just tapped for a moment. The second half of a double tap lands here,
@@ -28,7 +32,14 @@ export default function TapShield() {
   if (!spot) return null;
   // Measured from the centre, which is the same place in both directions.
   const transform = [{ translateX: spot.x - width / 2 }, { translateY: spot.y - SIZE / 2 }];
-  return <View collapsable={false} aria-hidden style={[styles.shield, { transform }]} />;
+  return (
+    <View
+      testID="tap-shield"
+      collapsable={false}
+      aria-hidden
+      style={[styles.shield, { transform }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

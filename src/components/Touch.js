@@ -1,19 +1,15 @@
 import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../constants/theme';
-import { shieldTap } from './TapShield';
+import { shielded } from './TapShield';
 
-/** Every control is one of these. `repeatable` is for those where two quick taps mean two presses. */
-export default function Touch({ label, onPress, repeatable, dims = true, style, ...props }) {
-  function press(event) {
-    if (!repeatable) shieldTap(event);
-    onPress();
-  }
+/** A row, tile or key that is pressed. `repeatable` is for those where two quick taps mean two presses. */
+export default function Touch({ label, onPress, repeatable, style, ...props }) {
   return (
     <Pressable
       role="button"
       aria-label={label}
-      onPress={press}
-      style={({ pressed }) => [styles.target, style, dims && pressed && styles.pressed]}
+      onPress={repeatable ? () => onPress() : shielded(onPress)}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />
   );

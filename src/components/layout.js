@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { corners, lift, palette, space } from '../constants/theme';
+import { corners, KEY_EDGE, lift, palette, space } from '../constants/theme';
 
-export const GUTTER = 12;
+export const GUTTER = space.ms;
 
 /** Arrangements that many screens share. */
 export const layout = StyleSheet.create({
@@ -18,13 +18,8 @@ export const layout = StyleSheet.create({
   },
   stack: { gap: space.sm },
   content: { padding: GUTTER, paddingBottom: space.xl, gap: GUTTER },
-  card: {
-    ...lift,
-    backgroundColor: palette.card,
-    borderRadius: corners.card,
-    padding: space.md,
-    gap: space.sm,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  keyEdge: { ...StyleSheet.absoluteFill, top: KEY_EDGE, borderRadius: corners.button },
   listRow: {
     ...lift,
     flexDirection: 'row',

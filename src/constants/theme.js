@@ -24,11 +24,14 @@ export const tones = {
   late: { ink: '#991B1B', ground: '#FEE2E2' },
 };
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const space = { xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 };
 
 export const corners = { tile: 14, field: 16, button: 18, card: 22, band: 28, pill: 999 };
 
 export const TOUCH_TARGET = 48;
+
+/** The darker edge that a raised button stands on. */
+export const KEY_EDGE = 4;
 
 export const lift = { boxShadow: '0 3px 8px rgba(28, 25, 23, 0.10)' };
 

@@ -16,7 +16,7 @@ export default function OutboxProvider({ children }) {
   const queryClient = useQueryClient();
 
   const sendQueued = useMemo(() => {
-    const refresh = () => queryClient.invalidateQueries({ queryKey: ['supportMessages'] });
+    const refresh = () => queryClient.invalidateQueries();
     const send = createOutbox(register, new SupportSender(supportUrl()), refresh);
     return () => send().catch(console.warn);
   }, [register, queryClient]);

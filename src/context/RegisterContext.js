@@ -2,8 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { asProblem } from '../rules/problems';
 import { reloadApp } from '../services/device/system';
+import { noteFailure } from '../services/errorLog';
 import { switchLanguage } from '../services/language';
 import { startUp } from '../services/startUp';
 
@@ -32,7 +32,7 @@ export default function RegisterProvider({ children, Failure }) {
   useEffect(() => {
     const starting = startUp(Ionicons.font);
     starting
-      .then(setLoaded, (error) => setProblem(asProblem(error, 'cannotOpen')))
+      .then(setLoaded, (error) => setProblem(noteFailure(error, 'cannotOpen')))
       .finally(SplashScreen.hide);
     return () => {
       starting.then(({ register }) => register.close()).catch(() => {});

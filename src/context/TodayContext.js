@@ -15,18 +15,16 @@ export default function TodayProvider({ children }) {
 
   // The clock is polled, because a timer set for midnight misses it when the clock is changed.
   useEffect(() => {
-    function look() {
-      if (!zone.isStale()) return setToday(dayOf(Date.now()));
-      stop();
-      return restart();
-    }
+    const look = () => setToday(dayOf(Date.now()));
     const timer = setInterval(look, 1000);
-    const subscription = AppState.addEventListener('change', look);
-    function stop() {
+    // The zone costs a native call, and changes in the phone's settings or on a journey.
+    const subscription = AppState.addEventListener('change', (state) =>
+      state === 'active' && zone.isStale() ? restart() : look(),
+    );
+    return () => {
       clearInterval(timer);
       subscription.remove();
-    }
-    return stop;
+    };
   }, [restart, zone]);
 
   return <TodayContext value={today}>{children}</TodayContext>;

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { PHOTO_FOLDER } from '../rules/photos';
 import { fileUri } from '../services/device/files';
-import { PHOTO_FOLDER } from '../services/register/photos';
 
 /** Null for a missing file. A photo never changes under its name, so writes do not refresh it. */
 export const usePhotoUri = (name) =>

@@ -2,11 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../context/ToastContext';
-import { asProblem } from '../rules/problems';
 import { MOVES } from '../rules/status';
 import { tick } from '../services/device/feedback';
+import { noteFailure } from '../services/errorLog';
 import { moveOrder } from '../services/register/orderStatus';
 import { showOrderName, showProblem } from '../utils/show';
+import { skipRepeats } from '../utils/skipRepeats';
 import { useWrite } from './useWrite';
 
 const SETTLE_MS = 900;
@@ -32,7 +33,7 @@ export function useStatusMoves() {
   const showToast = useToast();
   const [isHolding, setHolding] = useState(false);
   const [moved, setMoved] = useState(NONE_MOVED);
-  const writing = useRef(new Set());
+  const [once] = useState(skipRepeats);
   const timer = useRef(null);
 
   const toggle = useCallback(
@@ -40,34 +41,33 @@ export function useStatusMoves() {
       function settleSoon() {
         clearTimeout(timer.current);
         timer.current = setTimeout(() => {
-          if (writing.current.size > 0 || queryClient.isFetching()) return settleSoon();
+          if (once.isRunning() || queryClient.isFetching()) return settleSoon();
           setHolding(false);
           setMoved(NONE_MOVED);
         }, SETTLE_MS);
       }
 
-      async function move(type, undoType) {
-        if (writing.current.has(order.id)) return;
-        writing.current.add(order.id);
+      const move = (type, undoType) => once(() => makeMove(type, undoType), order.id);
+
+      async function makeMove(type, undoType) {
         setHolding(true);
         try {
-          await write((sql) => moveOrder(sql, order.id, type));
+          await write((tx) => moveOrder(tx, order.id, type));
           tick();
           await refreshed(queryClient);
           setMoved((current) => ({ ...current, [order.id]: MOVES[type].to }));
           const text = t(`moves.${type}`, { order: showOrderName(t, order) });
           showToast({ text, onUndo: undoType && (() => move(undoType)) });
         } catch (error) {
-          showToast({ text: showProblem(t, asProblem(error, 'saveFailed')) });
+          showToast({ text: showProblem(t, noteFailure(error, 'saveFailed')) });
         } finally {
-          writing.current.delete(order.id);
           settleSoon();
         }
       }
 
       return order.status === 'pending' ? move('done', 'reopened') : move('reopened', 'done');
     },
-    [queryClient, showToast, t, write],
+    [once, queryClient, showToast, t, write],
   );
 
   return { isHolding, moved, toggle };

@@ -15,17 +15,17 @@ const FIRST_RUN_SCREENS = { Setup: () => require('../screens/settings/ShopFormSc
 
 const SHOP_SCREENS = {
   Dashboard: () => require('../screens/dashboard/DashboardScreen').default,
-  Customers: () => require('../screens/CustomersScreen').default,
-  Customer: () => require('../screens/CustomerScreen').default,
-  CustomerForm: () => require('../screens/CustomerFormScreen').default,
-  Measurements: () => require('../screens/MeasurementsScreen').default,
-  Orders: () => require('../screens/orders/OrdersScreen').default,
-  Order: () => require('../screens/order/OrderScreen').default,
-  OrderForm: () => require('../screens/orderForm/OrderFormScreen').default,
+  Customers: () => require('../screens/customers/CustomersScreen').default,
+  Customer: () => require('../screens/customers/CustomerScreen').default,
+  CustomerForm: () => require('../screens/customers/CustomerFormScreen').default,
+  Measurements: () => require('../screens/measurements/MeasurementsScreen').default,
+  Orders: () => require('../screens/orders/list/OrdersScreen').default,
+  Order: () => require('../screens/orders/detail/OrderScreen').default,
+  OrderForm: () => require('../screens/orders/form/OrderFormScreen').default,
   Settings: () => require('../screens/settings/SettingsScreen').default,
   ShopProfile: () => require('../screens/settings/ShopFormScreen').default,
-  GarmentTypes: () => require('../screens/GarmentTypesScreen').default,
-  Contact: () => require('../screens/ContactScreen').default,
+  GarmentTypes: () => require('../screens/settings/GarmentTypesScreen').default,
+  Contact: () => require('../screens/settings/ContactScreen').default,
 };
 
 // Without an animation, a detached screen gets display: none. Its list would then measure nothing

@@ -1,6 +1,6 @@
 import { MEASUREMENT_FIELDS } from '../constants/garments';
-import { FieldProblems, Problem, readFields } from './problems';
-import { oneOf, optional, plainText, readChoice, readNotes } from './text';
+import { FieldProblems, parseFields, Problem } from './problems';
+import { oneOf, optional, parseChoice, parseNotes, plainText } from './text';
 
 export const UNITS = ['in', 'cm'];
 
@@ -29,7 +29,7 @@ function numberFrom(text) {
 
 const toOneDecimal = (value) => Math.round(value * 10) / 10;
 
-export function readMeasurement(typed, unit) {
+export function parseMeasurement(typed, unit) {
   const value = numberFrom(plainText(typed).replace(UNIT_SIGNS[unit], ''));
   if (value <= 0) throw new Problem('aboveZero');
   if (value > LIMITS[unit]) throw new Problem('atMost', { limit: LIMITS[unit] });
@@ -37,14 +37,14 @@ export function readMeasurement(typed, unit) {
   return value;
 }
 
-export function readMeasurementSet(typed) {
-  const readValue = optional((text) => readMeasurement(text, typed.unit));
-  const { garmentTypeId, unit, notes, ...fields } = readFields(
+export function parseMeasurementSet(typed) {
+  const parseValue = optional((text) => parseMeasurement(text, typed.unit));
+  const { garmentTypeId, unit, notes, ...fields } = parseFields(
     {
-      garmentTypeId: readChoice,
+      garmentTypeId: parseChoice,
       unit: oneOf(UNITS),
-      ...Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, readValue])),
-      notes: readNotes,
+      ...Object.fromEntries(MEASUREMENT_FIELDS.map((field) => [field, parseValue])),
+      notes: parseNotes,
     },
     typed,
   );
@@ -59,7 +59,7 @@ export function readMeasurementSet(typed) {
 export function convertTyped(typed, toUnit) {
   const convert = (text) => {
     try {
-      const value = readMeasurement(text, typed.unit);
+      const value = parseMeasurement(text, typed.unit);
       return String(toOneDecimal(toUnit === 'cm' ? value * CM_PER_INCH : value / CM_PER_INCH));
     } catch {
       return text;

@@ -7,7 +7,7 @@ const CURRENCY = /^(?:rs\.?|pkr|₨|روپے) ?| ?(?:rs\.?|pkr|روپے)$/gi;
 // 3000, 3,000 or 1,00,000; any other grouping is more likely a slip than a price.
 const WHOLE_NUMBER = /^(?:\d+|\d{1,3}(?:,\d{3})+|\d{1,2}(?:,\d{2})+,\d{3})$/;
 
-export function readRupees(typed) {
+export function parseRupees(typed) {
   const text = plainText(typed);
   if (text === '') return 0;
   const [whole, paisa = '', ...extra] = text
@@ -31,8 +31,8 @@ export const amountsOf = (order) => ({
   balance: balanceOf(order),
 });
 
-export function readPayment(typed, order) {
-  const amount = readRupees(typed);
+export function parsePayment(typed, order) {
+  const amount = parseRupees(typed);
   if (amount === 0) throw new Problem('paymentEmpty');
   if (amount > balanceOf(order)) throw new Problem('paymentOverBalance');
   return amount;

@@ -1,51 +1,51 @@
 import { isValid } from 'date-fns/isValid';
 import { dateOf } from '../utils/days';
-import { readRupees } from './money';
-import { readPhotoName } from './photos';
-import { Problem, readFields } from './problems';
-import { plainText, readChoice, readName, readNotes } from './text';
+import { parseRupees } from './money';
+import { parsePhotoName } from './photos';
+import { parseFields, Problem } from './problems';
+import { parseChoice, parseName, parseNotes, plainText } from './text';
 
-function readQuantity(typed) {
+function parseQuantity(typed) {
   const text = plainText(typed);
   if (!/^0*[1-9]\d?$/.test(text)) throw new Problem('quantity');
   return Number(text);
 }
 
-function readDay(typed) {
+function parseDay(typed) {
   if (typed === '') throw new Problem('required');
   if (!/^20\d\d-\d\d-\d\d$/.test(typed) || !isValid(dateOf(typed))) throw new Problem('notDate');
   return typed;
 }
 
-const readDayFrom = (earlierField, code) => (typed, read) => {
-  if (readDay(typed) < read[earlierField]) throw new Problem(code);
+const parseDayFrom = (earlierField, code) => (typed, parsed) => {
+  if (parseDay(typed) < parsed[earlierField]) throw new Problem(code);
   return typed;
 };
 
-export const readDayRange = (typed) =>
-  readFields({ from: readDay, to: readDayFrom('from', 'rangeBackwards') }, typed);
+export const parseDayRange = (typed) =>
+  parseFields({ from: parseDay, to: parseDayFrom('from', 'rangeBackwards') }, typed);
 
-function readAdvance(typed, { totalPrice }) {
-  const advance = readRupees(typed);
+function parseAdvance(typed, { totalPrice }) {
+  const advance = parseRupees(typed);
   if (advance > totalPrice) throw new Problem('advanceOverTotal');
   return advance;
 }
 
-export const readPrice = (typed) =>
-  readFields({ totalPrice: readRupees, advancePaid: readAdvance }, typed);
+export const parsePrice = (typed) =>
+  parseFields({ totalPrice: parseRupees, advancePaid: parseAdvance }, typed);
 
-export const readOrder = (typed) =>
-  readFields(
+export const parseOrder = (typed) =>
+  parseFields(
     {
-      customerId: readChoice,
-      garment: readName,
-      quantity: readQuantity,
-      orderDate: readDay,
-      deliveryDate: readDayFrom('orderDate', 'deliveryBeforeOrder'),
-      totalPrice: readRupees,
-      advancePaid: readAdvance,
-      notes: readNotes,
-      photoUri: readPhotoName,
+      customerId: parseChoice,
+      garment: parseName,
+      quantity: parseQuantity,
+      orderDate: parseDay,
+      deliveryDate: parseDayFrom('orderDate', 'deliveryBeforeOrder'),
+      totalPrice: parseRupees,
+      advancePaid: parseAdvance,
+      notes: parseNotes,
+      photoUri: parsePhotoName,
     },
     typed,
   );

@@ -9,7 +9,7 @@ export const compactPhone = (typed) => plainText(typed).replace(SEPARATORS, '').
 /** +92 300… and 92 0300… both become 0300… */
 export const withoutCountryCode = (compact) => compact.replace(/^\+?920?/, '0');
 
-export function readPhone(typed) {
+export function parsePhone(typed) {
   const compact = compactPhone(typed);
   if (compact === '') throw new Problem('required');
   if (!/^\+?\d+$/.test(compact)) throw new Problem('phoneCharacters');

@@ -14,24 +14,58 @@ export class FieldProblems extends Error {
   }
 }
 
+/** A write that cannot go on until the user has answered. `code` names the dialog that asks. */
+export class Question extends Error {
+  constructor(code, details) {
+    super(code);
+    this.code = code;
+    this.details = details;
+  }
+}
+
+/** The answer to a question, which is thrown if it has not been asked yet. */
+export function answerTo(answers, code, details = {}) {
+  if (!(code in answers)) throw new Question(code, details);
+  return answers[code];
+}
+
+/** Problems that a change to another field can put right. */
+export const SPANNING_PROBLEMS = [
+  'advanceOverTotal',
+  'deliveryBeforeOrder',
+  'fillOne',
+  'rangeBackwards',
+];
+
 /**
- * Reads every field of a form, so that all its problems are reported together.
- * A reader also gets the fields read before it, for rules that span two fields.
+ * Parses every field of a form, so that all its problems are reported together, each under its
+ * path. A parser also gets the fields parsed before it, for rules that span two fields.
  */
-export function readFields(readers, typed) {
+export function parseFields(parsers, typed) {
   const values = {};
   const problems = {};
-  for (const [field, read] of Object.entries(readers)) {
+  for (const [field, parse] of Object.entries(parsers)) {
     try {
-      values[field] = read(typed[field] ?? '', values);
+      values[field] = parse(typed[field] ?? '', values);
     } catch (error) {
-      if (!(error instanceof Problem)) throw error;
-      problems[field] = error;
+      if (error instanceof Problem) problems[field] = error;
+      else if (!(error instanceof FieldProblems)) throw error;
+      for (const [path, problem] of Object.entries(error.fields ?? {}))
+        problems[`${field}.${path}`] = problem;
     }
   }
   if (Object.keys(problems).length > 0) throw new FieldProblems(problems);
   return values;
 }
 
-export const asProblem = (error, fallbackCode) =>
-  error instanceof Problem ? error : new Problem(fallbackCode);
+// SQLite's words are the same on every platform. Its codes reach JavaScript on none of them.
+const CAUSES = {
+  storageFull: /database or disk is full|QuotaExceededError|ENOSPC|No space left|enough space/i,
+  registerDamaged: /image is malformed|not a database|malformed database schema/,
+};
+
+/** An error as the user is told of it: full or damaged where it says so, and otherwise `code`. */
+export function asProblem(error, code) {
+  if (error instanceof Problem) return error;
+  return new Problem(Object.keys(CAUSES).find((cause) => CAUSES[cause].test(error)) ?? code);
+}

@@ -1,30 +1,30 @@
 import { UNITS } from './measurements';
-import { readPhone } from './phones';
-import { readPhotoName } from './photos';
-import { readFields } from './problems';
-import { oneOf, optional, readMessage, readName, readNotes } from './text';
+import { parsePhone } from './phones';
+import { parsePhotoName } from './photos';
+import { parseFields } from './problems';
+import { oneOf, optional, parseMessage, parseName, parseNotes } from './text';
 
 export const LANGUAGES = ['en', 'ur'];
 
-export const readShop = (typed) =>
-  readFields(
+export const parseShop = (typed) =>
+  parseFields(
     {
-      name: readName,
-      address: readNotes,
-      phone: optional(readPhone),
+      name: parseName,
+      address: parseNotes,
+      phone: optional(parsePhone),
       language: oneOf(LANGUAGES),
       defaultUnit: oneOf(UNITS),
     },
     typed,
   );
 
-export const readCustomer = (typed) =>
-  readFields(
-    { name: readName, phone: readPhone, notes: readNotes, photoUri: readPhotoName },
+export const parseCustomer = (typed) =>
+  parseFields(
+    { name: parseName, phone: parsePhone, notes: parseNotes, photoUri: parsePhotoName },
     typed,
   );
 
-export const readGarmentType = (typed) => readFields({ name: readName }, typed);
+export const parseGarmentType = (typed) => parseFields({ name: parseName }, typed);
 
-export const readSupportMessage = (typed) =>
-  readFields({ body: readMessage, replyPhone: optional(readPhone) }, typed);
+export const parseSupportMessage = (typed) =>
+  parseFields({ body: parseMessage, replyPhone: optional(parsePhone) }, typed);

@@ -20,7 +20,7 @@ export const searchKey = (text) =>
  * What a search box's text could mean, or null if it is empty. `phonePart` may stand anywhere in
  * a number, while `phoneStart`, read from a country code, must begin it.
  */
-export function readSearch(typed) {
+export function parseSearch(typed) {
   const name = searchKey(typed);
   if (name === '') return null;
   const compact = compactPhone(typed);

@@ -24,19 +24,19 @@ function limited(text, limit) {
   return text;
 }
 
-export function readName(typed) {
+export function parseName(typed) {
   if (isBlank(typed)) throw new Problem('required');
   return limited(tidy(typed).replace(/\s+/g, ' '), NAME_LIMIT);
 }
 
-export function readMessage(typed) {
+export function parseMessage(typed) {
   if (isBlank(typed)) throw new Problem('required');
   return limited(tidy(typed), NOTES_LIMIT);
 }
 
-export const optional = (read) => (typed) => (isBlank(typed) ? null : read(typed));
+export const optional = (parse) => (typed) => (isBlank(typed) ? null : parse(typed));
 
-export const readNotes = optional(readMessage);
+export const parseNotes = optional(parseMessage);
 
 export const oneOf = (choices) => (typed) => {
   if (!choices.includes(typed)) throw new Problem('chooseOne');
@@ -44,7 +44,7 @@ export const oneOf = (choices) => (typed) => {
 };
 
 /** The id of a record that the user picks from a list. */
-export function readChoice(id) {
+export function parseChoice(id) {
   if (!id) throw new Problem('chooseOne');
   return id;
 }

@@ -1,7 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { fontFiles } from '../constants/fontFiles';
 import { openRegister } from './database/openRegister';
-import { claimStorage } from './device/system';
+import { claimStorage, watchCrashes } from './device/system';
+import { loadErrorLog, noteFailure } from './errorLog';
 import { deviceLanguage, switchLanguage } from './language';
 import { createDraftKeeper } from './register/draftKeeper';
 import { listDrafts } from './register/drafts';
@@ -11,8 +12,12 @@ async function loadRegister() {
   await claimStorage();
   const register = await openRegister();
   try {
-    const shop = await register.read(getShop);
-    return { register, shop, drafts: createDraftKeeper(register, await register.read(listDrafts)) };
+    const shop = await register.query(getShop);
+    return {
+      register,
+      shop,
+      drafts: createDraftKeeper(register, await register.query(listDrafts)),
+    };
   } catch (error) {
     await register.close();
     throw error;
@@ -21,8 +26,9 @@ async function loadRegister() {
 
 /** Everything that the first screen needs. */
 export async function startUp(iconFont) {
-  const fonts = loadAsync({ ...fontFiles, ...iconFont }).catch(console.warn);
-  const loaded = await loadRegister().finally(() => fonts);
+  watchCrashes((error) => noteFailure(error, 'crashed'));
+  const extras = Promise.allSettled([loadAsync({ ...fontFiles, ...iconFont }), loadErrorLog()]);
+  const loaded = await loadRegister().finally(() => extras);
   // Never a restart here: Expo Go resets the direction, and would restart for ever.
   switchLanguage(loaded.shop?.language ?? deviceLanguage());
   return loaded;

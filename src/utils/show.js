@@ -50,8 +50,10 @@ export const showItems = (t, language, { quantity, garmentLabel }) => {
   return quantity === 1 ? garment : t('order.items', { quantity, garment });
 };
 
+export const showOrderNo = (orderNo) => `#${orderNo}`;
+
 export const showOrderName = (t, { orderNo, customerName }) =>
-  t('order.name', { number: `#${orderNo}`, customer: customerName });
+  t('order.name', { number: showOrderNo(orderNo), customer: customerName });
 
 export const showProblem = (t, problem) =>
   problem && t(`problems.${problem.code}`, problem.details);

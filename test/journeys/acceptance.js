@@ -1,21 +1,12 @@
 // The twelve acceptance checks. Each runs in the browser and on the phone's code path.
-import { stepsFor } from './steps';
+import { stepsFor } from '../../scripts/drive/steps';
+import { shopWithCustomer, shopWithOrder } from './shops';
 
-export async function shopWithOrder(user, language) {
-  const steps = stepsFor(user, language);
-  await steps.setUpShop();
+async function takeFirstOrder(steps) {
   await steps.addCustomer();
   await steps.takeOrder();
   await steps.back();
   await steps.back();
-  return steps;
-}
-
-export async function shopWithCustomer(user) {
-  const steps = stepsFor(user);
-  await steps.setUpShop();
-  await steps.addCustomer();
-  return steps;
 }
 
 export const acceptanceChecks = {
@@ -81,7 +72,10 @@ export const acceptanceChecks = {
   },
 
   async '6. An order due today is pending, listed, with its balance'(user) {
-    const steps = await shopWithOrder(user);
+    const steps = await shopWithCustomer(user);
+    await steps.takeOrder();
+    await steps.back();
+    await steps.home();
     await steps.seeCounts(1, 1, 0);
     await user.see('0 of 1 done');
     await user.seeButton('Mark done: #1 Ali Raza');
@@ -118,7 +112,7 @@ export const acceptanceChecks = {
       await steps.back();
     }
     await user.tap('Mark done: #3 Ali Raza');
-    await steps.back();
+    await steps.home();
     await user.tap('Pending: 2');
     const document = await user.printed('Export PDF');
     for (const text of ['Madina Tailors', '3,100', '3,200', '6,300'])
@@ -141,8 +135,10 @@ export const acceptanceChecks = {
   },
 
   async '11. In airplane mode everything saves, and a message is queued'(user) {
+    const steps = stepsFor(user);
+    await steps.setUpShop();
     await user.goOffline();
-    const steps = await shopWithOrder(user);
+    await takeFirstOrder(steps);
     await steps.seeCounts(1, 1, 0);
     await user.tap('Settings');
     await user.tap('Contact us');
@@ -150,6 +146,8 @@ export const acceptanceChecks = {
     await user.tap('Send');
     await user.see('Queued');
     await user.seeTyped('Message', '');
+    await user.goOnline();
+    await user.see('Sent');
   },
 
   async '12. Urdu gives Urdu labels and a right-to-left layout'(user) {

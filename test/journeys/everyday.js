@@ -1,6 +1,6 @@
 // More of a tailor's day. Each journey runs in the browser and on the phone's code path.
-import { shopWithCustomer, shopWithOrder } from './acceptance';
-import { stepsFor } from './steps';
+import { stepsFor } from '../../scripts/drive/steps';
+import { shopWithCustomer, shopWithOrder, startShop } from './shops';
 
 const AWKWARD_NAME = '<b>Ali</b> & "Sons" {{shop}} $t(common.save) $& O\'Neil; --';
 
@@ -58,8 +58,7 @@ export const everydayJourneys = {
   'an order from a wrong tap to a part payment and back, in Urdu': wholeOrder('ur'),
 
   async 'a new customer and their measurements are added without losing the order'(user) {
-    const steps = await shopWithCustomer(user);
-    await steps.back();
+    const steps = await startShop(user);
     await user.tap('New order');
     await steps.fillOrder({ total: 'Rs. 4,500/-' });
     await user.type('Customer', 'Sana Raza');
@@ -219,6 +218,7 @@ export const everydayJourneys = {
   },
 
   async 'a version 1 backup is restored on the first-run screen'(user) {
+    await user.start();
     await user.pickFile('Restore', 'test/fixtures/version1-plain/backup.db');
     await user.see('Sample Tailors (made up)');
     await user.tap('Restore');

@@ -1,7 +1,4 @@
 import { acceptanceChecks } from '../journeys/acceptance';
-import { launch, user } from './user';
+import { user } from './user';
 
-test.each(Object.entries(acceptanceChecks))('%s', async (name, journey) => {
-  launch();
-  await journey(user, expect);
-});
+test.each(Object.entries(acceptanceChecks))('%s', (name, journey) => journey(user, expect));

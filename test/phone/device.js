@@ -8,7 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { I18nManager, Linking } from 'react-native';
+import { AppState, I18nManager, Linking } from 'react-native';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
 
 export function cacheFile(contents) {
@@ -36,11 +36,18 @@ function manipulate(uri) {
     renderAsync: async () => ({
       ...size,
       release() {},
-      saveAsync: async () => ({ uri: cacheFile(JSON.stringify(size)) }),
+      saveAsync: async ({ format }) => ({ uri: cacheFile(JSON.stringify({ ...size, format })) }),
     }),
     release() {},
   };
 }
+
+/** Tells the app that it has come to the front, or gone behind another. */
+export const setAppState = (state) =>
+  AppState.addEventListener.mock.calls.forEach(([, listener], call) => {
+    const { remove } = AppState.addEventListener.mock.results[call].value;
+    if (remove.mock.calls.length === 0) listener(state);
+  });
 
 const direction = { allowed: true, forced: false };
 

@@ -1,7 +1,4 @@
 import { everydayJourneys } from '../journeys/everyday';
-import { launch, user } from './user';
+import { user } from './user';
 
-test.each(Object.entries(everydayJourneys))('%s', async (name, journey) => {
-  launch();
-  await journey(user, expect);
-});
+test.each(Object.entries(everydayJourneys))('%s', (name, journey) => journey(user, expect));

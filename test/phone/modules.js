@@ -47,3 +47,7 @@ jest.mock('expo-mail-composer', () => ({ composeAsync: jest.fn(), isAvailableAsy
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-splash-screen', () => ({ hide() {}, preventAutoHideAsync() {} }));
+
+// React Navigation's stack still uses InteractionManager.
+const { warn } = console;
+console.warn = (message) => /InteractionManager/.test(message) || warn(message);

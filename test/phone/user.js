@@ -1,26 +1,16 @@
-// Drives the real app under Jest with the same steps that e2e/user.js gives the browser.
+// Drives the real app under Jest with the same steps that browserUser.js gives the browser.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { onlineManager } from '@tanstack/react-query';
-import {
-  act,
-  configure,
-  fireEvent,
-  render,
-  screen,
-  userEvent,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { I18nManager, Linking, Platform, View } from 'react-native';
+import { Dimensions, I18nManager, Linking, Platform, StyleSheet, View } from 'react-native';
 import App from '../../App';
-import { exactly } from '../journeys/steps';
 import { cacheFile, contentsOf, resetDevice, settleDirection } from './device';
-
-configure({ asyncUtilTimeout: 10_000 });
+import { setOnline, startNetwork, stopNetwork } from './network';
+import { controls, isWorded, labelOf, pause, shown, texts, until } from './screen';
 
 let launches = 0;
 function freshApp() {
@@ -32,75 +22,99 @@ function freshApp() {
   );
 }
 
-export const launch = () => render(freshApp());
-
-export const pause = (ms) => act(() => new Promise((resolve) => setTimeout(resolve, ms)));
-
-const { error: complain, warn } = console;
-beforeEach(() => {
-  // React Navigation's stack still uses InteractionManager.
-  jest
-    .spyOn(console, 'warn')
-    .mockImplementation((message) => /InteractionManager/.test(message) || warn(message));
+const { error: complain } = console;
+beforeEach(async () => {
   resetDevice();
-  onlineManager.setOnline(true);
+  await startNetwork();
   reloadAppAsync.mockImplementation(async () => screen.rerender(freshApp()));
   // Reads and timers finish by themselves here, between the steps that React is told about.
   jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
     if (!/act\(/.test(message)) complain(message, ...rest);
   });
 });
+afterEach(stopNetwork);
 
-/** A dialog covers the screen, so its controls come first. */
-async function press(role, name) {
-  const found = await screen.findAllByRole(role, { name: exactly(name), disabled: false });
-  await userEvent.press(found[found.length - 1]);
+// Nothing is laid out under Jest, so each control is given a place of its own, one under another.
+const places = [];
+function placeOf(node) {
+  if (!places.includes(node)) places.push(node);
+  return { pageX: 100, pageY: 100 * (places.indexOf(node) + 1) };
+}
+afterEach(() => (places.length = 0));
+
+function isShielded({ pageX, pageY }) {
+  const shield = screen.queryByTestId('tap-shield', { includeHiddenElements: true });
+  if (!shield) return false;
+  const { transform, height } = StyleSheet.flatten(shield.props.style);
+  const x = Dimensions.get('window').width / 2 + transform[0].translateX;
+  return x === pageX && transform[1].translateY + height / 2 === pageY;
 }
 
-const tap = (name) => press('button', name);
+/** A touch that the shield is under goes no further. */
+function touch(node, place = placeOf(node)) {
+  if (!isShielded(place)) fireEvent.press(node, { nativeEvent: place });
+}
 
-const input = (label) =>
-  waitFor(() => {
-    const found = screen.getAllByLabelText(label).filter((element) => element.type === 'TextInput');
-    expect(found).toHaveLength(1);
-    return found[0];
-  });
+const isReady = (node) => !node.props.accessibilityState?.disabled && !isShielded(placeOf(node));
+
+/** A dialog covers the screen, so its controls come first. */
+const control = (role, name) =>
+  until(`the ${role} ${name}`, () => controls(role, name).slice(-1).find(isReady));
+
+const tap = async (name) => touch(await control('button', name));
+
+const inputs = (label) => shown((node) => node.type === 'TextInput' && labelOf(node) === label);
 
 async function firstArgument(mock, button) {
   mock.mockClear();
   await tap(button);
-  await waitFor(() => expect(mock).toHaveBeenCalledTimes(1));
-  return mock.mock.calls[0][0];
+  return (await until(`${button} to hand something over`, () => mock.mock.calls))[0][0];
 }
 
 export const user = {
   tap,
-  choose: (name) => press('radio', name),
-  open: async (text) => userEvent.press((await screen.findAllByText(exactly(text)))[0]),
-  type: async (label, text) => fireEvent.changeText(await input(label), text),
-  see: (text) => screen.findAllByText(exactly(text)),
-  notSee: (text) => waitFor(() => expect(screen.queryAllByText(exactly(text)).length).toBe(0)),
-  seeButton: (name) => screen.findAllByRole('button', { name: exactly(name) }),
-  seeLabel: (label) => screen.findByLabelText(exactly(label)),
-  seeTyped: async (label, value) => expect(await input(label)).toHaveDisplayValue(value),
+  choose: async (name) => touch(await control('radio', name)),
+  tick: async (name) => touch(await control('checkbox', name)),
+  open: async (words) => touch((await until(words, () => texts(words)))[0]),
+  see: (words) => until(words, () => texts(words)),
+  notSee: (words) => until(`${words} to go`, () => texts(words).length === 0),
+  seeButton: (name) => until(`the button ${name}`, () => controls('button', name)),
+  seeLabel: (label) => until(label, () => shown((node) => isWorded(labelOf(node), label))),
+  seeTyped: (label, value) =>
+    until(`${value} in ${label}`, () => inputs(label).at(-1)?.props.value === value),
   seeDirection: (direction) =>
-    waitFor(() => expect(I18nManager.getConstants().isRTL).toBe(direction === 'rtl')),
-  goOffline: () => onlineManager.setOnline(false),
+    until(direction, () => I18nManager.getConstants().isRTL === (direction === 'rtl')),
+  goOffline: () => act(() => setOnline(false)),
+  goOnline: () => act(() => setOnline(true)),
   linkFrom: (button) => firstArgument(Linking.openURL, button),
   backUp: async () => fileURLToPath(await firstArgument(shareAsync, 'Back up')),
 
+  /** Starts the app, with whatever `prepare` has put on the phone. */
+  async start(prepare, language) {
+    await prepare?.();
+    if (language) I18nManager.forceRTL(language === 'ur');
+    render(freshApp());
+  },
   async restart() {
     await pause(400);
     screen.rerender(freshApp());
+  },
+  async type(label, text) {
+    fireEvent.changeText((await until(label, () => inputs(label))).at(-1), text);
+  },
+  /** Two touches at one place, where the button `next` has come to be by the second. */
+  async doubleTap(name, next) {
+    const first = await control('button', name);
+    touch(first);
+    touch((await user.seeButton(next)).at(-1), placeOf(first));
   },
   async takePhoto() {
     await tap('Take photo');
     await user.seeButton('Remove photo');
   },
   async seePhoto(size) {
-    expect(
-      JSON.parse(contentsOf((await screen.findByLabelText('Photo')).props.source.uri)),
-    ).toEqual(size);
+    const [photo] = await until('a photo', () => shown((node) => node.type === 'Image'));
+    expect(JSON.parse(contentsOf(photo.props.source.uri))).toEqual({ ...size, format: 'jpeg' });
   },
   async pickDate(label, day) {
     await tap(label);
@@ -117,7 +131,7 @@ export const user = {
   /** The text of the PDF that reached the share sheet. */
   async printed(button) {
     const uri = await firstArgument(shareAsync, button);
-    expect(uri).toMatch(/\/(orders|receipt)-[\d-]+\.pdf$/);
+    expect(uri).toMatch(/\/[a-z-]+-[\d-]+\.pdf$/);
     return contentsOf(uri)
       .replace(/<[^>]*>/g, ' ')
       .replace(/&#(\d+);/g, (entity, code) => String.fromCharCode(code));

@@ -39,7 +39,9 @@ test('each Urdu string is in Urdu, with Western digits and the same values', () 
 
 test('every string and every problem that the code names exists', () => {
   const keys = found(new RegExp(`'((?:${Object.keys(en).join('|')})\\.[\\w.]+)'`, 'g'));
-  const problems = found(/Problem\((?:error, )?'(\w+)'/g).map((code) => `problems.${code}`);
+  const problems = found(/(?:Problem|noteFailure)\((?:error, )?'(\w+)'/g).map(
+    (code) => `problems.${code}`,
+  );
   expect(keys.length).toBeGreaterThan(150);
   expect([...keys, ...problems].filter((key) => !english[key] && !english[`${key}_other`])).toEqual(
     [],

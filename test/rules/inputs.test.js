@@ -1,9 +1,9 @@
 import { callLink, smsLink, whatsAppLink } from '../../src/rules/links';
-import { convertTyped, readMeasurement, readMeasurementSet } from '../../src/rules/measurements';
-import { readRupees } from '../../src/rules/money';
-import { readOrder } from '../../src/rules/orders';
-import { normalizePhone, readPhone } from '../../src/rules/phones';
-import { readName, readNotes } from '../../src/rules/text';
+import { convertTyped, parseMeasurement, parseMeasurementSet } from '../../src/rules/measurements';
+import { parseRupees } from '../../src/rules/money';
+import { parseOrder } from '../../src/rules/orders';
+import { normalizePhone, parsePhone } from '../../src/rules/phones';
+import { parseName, parseNotes } from '../../src/rules/text';
 import { orderForm } from '../support/shop';
 
 function problemsOf(read) {
@@ -31,17 +31,17 @@ describe('phones', () => {
     '+92\u00A0300\u20111234567',
     ' \u200F0300–1234567 ',
   ])('%s is one and the same number', (typed) => {
-    expect(normalizePhone(readPhone(typed))).toBe('03001234567');
+    expect(normalizePhone(parsePhone(typed))).toBe('03001234567');
   });
 
   test.each([
     ['(042) 35761234', 'tel:04235761234'],
     ['+971 50 123 4567', 'tel:+971501234567'],
     ['00971 50 123 4567', 'tel:+971501234567'],
-  ])('%s is dialled as %s', (typed, link) => expect(callLink(readPhone(typed))).toBe(link));
+  ])('%s is dialled as %s', (typed, link) => expect(callLink(parsePhone(typed))).toBe(link));
 
   test('digits are stored as Western ones', () =>
-    expect(readPhone('۰۳۰۰ ۱۲۳۴۵۶۷')).toBe('0300 1234567'));
+    expect(parsePhone('۰۳۰۰ ۱۲۳۴۵۶۷')).toBe('0300 1234567'));
 
   test.each([
     ['0300123', 'phoneLength'],
@@ -49,7 +49,7 @@ describe('phones', () => {
     ['0300abc4567', 'phoneCharacters'],
     ['0300+1234567', 'phoneCharacters'],
     [' ', 'required'],
-  ])('%s is refused as %s', (typed, code) => expect(() => readPhone(typed)).toThrow(code));
+  ])('%s is refused as %s', (typed, code) => expect(() => parsePhone(typed)).toThrow(code));
 });
 
 describe('money', () => {
@@ -64,13 +64,13 @@ describe('money', () => {
     '3000.00',
     '3000 روپے',
     '\u200E3000 ',
-  ])('%s is 3000', (typed) => expect(readRupees(typed)).toBe(3000));
+  ])('%s is 3000', (typed) => expect(parseRupees(typed)).toBe(3000));
 
   test.each([
     ['1,00,000', 100000],
     ['', 0],
     ['10,000,000', 10000000],
-  ])('"%s" is %d', (typed, amount) => expect(readRupees(typed)).toBe(amount));
+  ])('"%s" is %d', (typed, amount) => expect(parseRupees(typed)).toBe(amount));
 
   test.each([
     ['3000.50', 'wholeRupees'],
@@ -80,23 +80,23 @@ describe('money', () => {
     ['1e3', 'notRupees'],
     ['Rs', 'notRupees'],
     ['10000001', 'tooManyRupees'],
-  ])('%s is refused as %s', (typed, code) => expect(() => readRupees(typed)).toThrow(code));
+  ])('%s is refused as %s', (typed, code) => expect(() => parseRupees(typed)).toThrow(code));
 });
 
 describe('measurements', () => {
   test.each(['40.5', '40,5', '۴۰٫۵', '40½', '40 ½', '40 1/2', '40.50'])('%s is 40.5', (typed) =>
-    expect(readMeasurement(typed, 'in')).toBe(40.5),
+    expect(parseMeasurement(typed, 'in')).toBe(40.5),
   );
 
   test.each(['40', '40.', '40"', '40”'])('%s is 40 inches', (typed) =>
-    expect(readMeasurement(typed, 'in')).toBe(40),
+    expect(parseMeasurement(typed, 'in')).toBe(40),
   );
 
   test('the limits themselves are allowed', () => {
     expect([
-      readMeasurement('200', 'in'),
-      readMeasurement('508', 'cm'),
-      readMeasurement('0.1', 'cm'),
+      parseMeasurement('200', 'in'),
+      parseMeasurement('508', 'cm'),
+      parseMeasurement('0.1', 'cm'),
     ]).toEqual([200, 508, 0.1]);
   });
 
@@ -112,12 +112,12 @@ describe('measurements', () => {
     ['15.25', 'in', 'oneDecimal'],
     ['15¼', 'in', 'oneDecimal'],
   ])('%s %s is refused as %s', (typed, unit, code) =>
-    expect(() => readMeasurement(typed, unit)).toThrow(code),
+    expect(() => parseMeasurement(typed, unit)).toThrow(code),
   );
 
   test('one field must be filled', () => {
     expect(
-      problemsOf(() => readMeasurementSet({ garmentTypeId: 'frock', unit: 'in', chest: ' ' })),
+      problemsOf(() => parseMeasurementSet({ garmentTypeId: 'frock', unit: 'in', chest: ' ' })),
     ).toEqual({ length: 'fillOne' });
   });
 
@@ -129,19 +129,19 @@ describe('measurements', () => {
 
 describe('text', () => {
   test('a name is 1 to 60 characters of any script, after trimming', () => {
-    expect(readName(`  ${'ع'.repeat(60)} `)).toHaveLength(60);
-    expect(readName('🧵'.repeat(60))).toBe('🧵'.repeat(60));
-    expect(() => readName('a'.repeat(61))).toThrow('tooLong');
+    expect(parseName(`  ${'ع'.repeat(60)} `)).toHaveLength(60);
+    expect(parseName('🧵'.repeat(60))).toBe('🧵'.repeat(60));
+    expect(() => parseName('a'.repeat(61))).toThrow('tooLong');
   });
 
   test.each(['', '   ', '\u200F\u200C \u2066\u2069', '\0'])('%j is no name', (typed) =>
-    expect(() => readName(typed)).toThrow('required'),
+    expect(() => parseName(typed)).toThrow('required'),
   );
 
   test('notes hold 2,000 characters and their line breaks', () => {
-    expect(readNotes('collar\nbaen')).toBe('collar\nbaen');
-    expect(readNotes('a'.repeat(2000))).toHaveLength(2000);
-    expect(() => readNotes('a'.repeat(2001))).toThrow('tooLong');
+    expect(parseNotes('collar\nbaen')).toBe('collar\nbaen');
+    expect(parseNotes('a'.repeat(2000))).toHaveLength(2000);
+    expect(() => parseNotes('a'.repeat(2001))).toThrow('tooLong');
   });
 
   test('a message stays one parameter of its link', () => {
@@ -172,6 +172,6 @@ describe('an order form', () => {
     ],
     [{ photoUri: '../register.db' }, { photoUri: 'photoFailed' }],
   ])('%j has the problems %j', (changes, problems) => {
-    expect(problemsOf(() => readOrder(orderForm('someone', changes)))).toEqual(problems);
+    expect(problemsOf(() => parseOrder(orderForm('someone', changes)))).toEqual(problems);
   });
 });

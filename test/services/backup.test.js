@@ -7,6 +7,7 @@ import { phoneStorage } from '../../scripts/node/phoneStorage';
 import { restoreFrom } from '../../scripts/node/restoreFrom';
 import { fillShop } from '../../scripts/sampleShop';
 import { seededRandom } from '../../scripts/sampleShop/random';
+import { PHOTO_FOLDER } from '../../src/rules/photos';
 import { makeBackup, noteBackedUp } from '../../src/services/backup/backUp';
 import { checkBackup } from '../../src/services/backup/checkBackup';
 import { recordsChecksum } from '../../src/services/backup/format';
@@ -15,7 +16,6 @@ import { connect } from '../../src/services/database/connection';
 import { openRegister } from '../../src/services/database/openRegister';
 import { openDatabaseCopy } from '../../src/services/device/databaseFiles';
 import { deleteFile, listFiles } from '../../src/services/device/files';
-import { PHOTO_FOLDER } from '../../src/services/register/photos';
 import version1 from '../fixtures/version1-plain/records.json';
 import { failEachStatement } from '../support/fullDisk';
 import { newPhone } from '../support/setUp';
@@ -44,28 +44,28 @@ test.each([1, 2, 3, 4])('random shop %d comes back identical on a new phone', as
     orders: random.between(0, 900),
     photos: 5,
   });
-  const [before, file] = [await register.read(dumpRegister), await backUp(register)];
+  const [before, file] = [await register.query(dumpRegister), await backUp(register)];
   expect(file).toMatch(/tailor-register-2027-01-06\.db$/);
   fs.renameSync(file, `${file}-DOC-WA0007.bin`);
   newPhone();
   const fresh = await openRegister();
   await restoreFrom(fresh, uriOf(`${file}-DOC-WA0007.bin`));
-  expect(await fresh.read(dumpRegister)).toEqual(before);
+  expect(await fresh.query(dumpRegister)).toEqual(before);
   expect(Object.values(before.photos).filter(Boolean)).toHaveLength(5);
-  await fresh.read(auditRegister);
+  await fresh.query(auditRegister);
 });
 
 test('what a restore replaced can be brought back, and that undone in turn', async () => {
   const other = await shopWithWork('Other Tailors');
-  const [theirs, file] = [await other.read(dumpRegister), await backUp(other.register)];
+  const [theirs, file] = [await other.query(dumpRegister), await backUp(other.register)];
   newPhone();
   const shop = await shopWithWork();
-  const ours = await shop.read(dumpRegister);
+  const ours = await shop.query(dumpRegister);
   await restoreFrom(shop.register, uriOf(file));
   expect(await listFiles(PHOTO_FOLDER)).toEqual(Object.keys(theirs.photos));
   for (const expected of [ours, theirs]) {
-    await restoreFrom(shop.register, await shop.read(replacedCopyUri));
-    expect(await shop.read(dumpRegister)).toEqual(expected);
+    await restoreFrom(shop.register, await shop.query(replacedCopyUri));
+    expect(await shop.query(dumpRegister)).toEqual(expected);
   }
   expect(await listFiles('replaced')).toHaveLength(1);
 });
@@ -74,17 +74,17 @@ test('whichever statement of a restore fails, nothing changes', async () => {
   const file = await backUp((await shopWithWork('Other Tailors')).register);
   newPhone();
   const shop = await shopWithWork();
-  const before = await shop.read(dumpRegister);
+  const before = await shop.query(dumpRegister);
   let checked = await checkBackup(uriOf(file));
   await failEachStatement(
     () => restoreBackup(shop.register, checked),
     async () => {
-      expect(await shop.read(dumpRegister)).toEqual(before);
+      expect(await shop.query(dumpRegister)).toEqual(before);
       await checked.close();
       checked = await checkBackup(uriOf(file));
     },
   );
-  expect((await shop.read(dumpRegister)).shop[0].name).toBe('Other Tailors');
+  expect((await shop.query(dumpRegister)).shop[0].name).toBe('Other Tailors');
 });
 
 test('a missing photo does not stop a backup', async () => {
@@ -116,8 +116,8 @@ describe('a bad file is refused with its cause', () => {
       bytes.map((byte, index) => (index === (find.at ??= find(bytes)) ? byte ^ 1 : byte)),
     );
   const resealed = (source) => async (file) => {
-    const copy = connect(await openDatabaseCopy(uriOf(file), 'forged', 'forged.db'));
-    await copy.write(async (sql) => {
+    const copy = connect(() => openDatabaseCopy(uriOf(file), 'forged', 'forged.db'));
+    await copy.write(async ({ sql }) => {
       await sql.exec(source);
       await sql.run('UPDATE backupInfo SET checksum = $checksum', {
         checksum: await recordsChecksum(sql),
@@ -156,10 +156,10 @@ describe('a bad file is refused with its cause', () => {
     ],
   ])('%s: %s', async (name, code, spoil) => {
     const shop = await shopWithWork();
-    const [before, file] = [await shop.read(dumpRegister), await backUp(shop.register)];
+    const [before, file] = [await shop.query(dumpRegister), await backUp(shop.register)];
     await spoil(file);
     await expect(restoreFrom(shop.register, uriOf(file))).rejects.toMatchObject({ code });
-    expect(await shop.read(dumpRegister)).toEqual(before);
+    expect(await shop.query(dumpRegister)).toEqual(before);
   });
 });
 
@@ -170,13 +170,13 @@ describe('format version 1 opens whole', () => {
       phoneStorage.path('documents', 'register.db'),
     );
     const { photos, ...records } = version1;
-    expect(await (await openRegister()).read(dumpRegister)).toMatchObject(records);
+    expect(await (await openRegister()).query(dumpRegister)).toMatchObject(records);
   });
 
   test('as a backup', async () => {
     const register = await openRegister();
     await restoreFrom(register, uriOf('test/fixtures/version1-plain/backup.db'));
-    expect(await register.read(dumpRegister)).toMatchObject(version1);
+    expect(await register.query(dumpRegister)).toMatchObject(version1);
   });
 });
 
@@ -194,5 +194,5 @@ test('the sample command writes a shop that restores', async () => {
     pending: 12,
     completed: 108,
   });
-  await shop.read(auditRegister);
+  await shop.query(auditRegister);
 });

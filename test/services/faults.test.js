@@ -51,23 +51,23 @@ test.each(Object.keys(WRITES))(
       await shop.order(ali),
     ];
     await shop.write(moveOrder, done, 'done');
-    const before = await shop.read(dumpRegister);
+    const before = await shop.query(dumpRegister);
     const failures = await failEachStatement(
       () => WRITES[name]({ ...shop, ali, pending, done }),
-      async () => expect(await shop.read(dumpRegister)).toEqual(before),
+      async () => expect(await shop.query(dumpRegister)).toEqual(before),
     );
     expect(failures).toBeGreaterThanOrEqual(3);
-    expect(await shop.read(dumpRegister)).not.toEqual(before);
+    expect(await shop.query(dumpRegister)).not.toEqual(before);
   },
 );
 
 test('a database that really is full refuses the write, and works again once there is room', async () => {
   const shop = await openShop();
   const ali = await shop.customer();
-  await shop.read((sql) => sql.exec('PRAGMA max_page_count = 1'));
+  await shop.register.hold((sql) => sql.exec('PRAGMA max_page_count = 1'));
   const longOrder = () => shop.order(ali, { notes: '🧵'.repeat(2000) });
   await expect(longOrder()).rejects.toMatchObject({ code: 'SQLITE_FULL' });
-  await shop.read((sql) => sql.exec('PRAGMA max_page_count = 9999'));
+  await shop.register.hold((sql) => sql.exec('PRAGMA max_page_count = 9999'));
   expect((await shop.orderById(await longOrder())).orderNo).toBe(1);
 });
 
@@ -77,7 +77,7 @@ test('a first start that fails part-way is finished by the next', async () => {
     async () => (register = await openRegister()),
     () => {},
   );
-  expect(await register.read(listGarmentTypes)).toHaveLength(10);
+  expect(await register.query(listGarmentTypes)).toHaveLength(10);
 });
 
 describe('a database that cannot be opened is left exactly as it was', () => {
@@ -90,7 +90,7 @@ describe('a database that cannot be opened is left exactly as it was', () => {
 
   test('when it is newer', async () => {
     const shop = await openShop();
-    await shop.read((sql) => sql.exec('PRAGMA user_version = 99'));
+    await shop.register.hold((sql) => sql.exec('PRAGMA user_version = 99'));
     await shop.register.close();
     await expectRefusedUntouched('databaseNewer');
   });

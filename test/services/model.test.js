@@ -116,8 +116,8 @@ async function expectAgreement(shop, orders) {
     0,
     on('2027-01-13', pending).length,
   ]);
-  expect(ids((await shop.read(listOrders, { filter: 'pending' })).rows)).toEqual(ids(pending));
-  expect(ids((await shop.read(listOrders, { filter: 'done' })).rows)).toEqual(ids(completed));
+  expect(ids((await shop.query(listOrders, { filter: 'pending' })).rows)).toEqual(ids(pending));
+  expect(ids((await shop.query(listOrders, { filter: 'done' })).rows)).toEqual(ids(completed));
   for (const { types, ...order } of orders) {
     expect(await shop.orderById(order.id)).toMatchObject({
       ...order,
@@ -134,7 +134,7 @@ test('counts, lists, timestamps and timelines agree with a model, also when acti
   const property = fc.asyncProperty(batches, async (plan) => {
     newPhone();
     const shop = await openShop();
-    await shop.read((sql) => sql.exec('PRAGMA synchronous = OFF'));
+    await shop.register.hold((sql) => sql.exec('PRAGMA synchronous = OFF'));
     const customerId = await shop.customer();
     const orders = [];
     for (const batch of plan) {
@@ -169,7 +169,7 @@ test('counts, lists, timestamps and timelines agree with a model, also when acti
         orders.filter((order) => !order.isDeleted),
       );
     }
-    await shop.read(auditRegister);
+    await shop.query(auditRegister);
     await shop.register.close();
   });
   await fc.assert(property, { seed: 20270106, numRuns: 60 });

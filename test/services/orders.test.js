@@ -1,3 +1,4 @@
+import { PHOTO_FOLDER } from '../../src/rules/photos';
 import { listFiles } from '../../src/services/device/files';
 import {
   deleteCustomer,
@@ -17,7 +18,6 @@ import {
 } from '../../src/services/register/measurementSets';
 import { deleteOrder, editOrder } from '../../src/services/register/orders';
 import { moveOrder, receivePayment } from '../../src/services/register/orderStatus';
-import { PHOTO_FOLDER } from '../../src/services/register/photos';
 import { openShop, orderForm, storePhoto } from '../support/shop';
 
 let shop;
@@ -42,7 +42,9 @@ test('the timeline keeps its order when the clock goes back, and cannot be rewri
   shop.clock.now -= 5 * 86_400_000;
   await shop.write(moveOrder, id, 'done');
   expect((await eventsOf(id)).map((event) => event.type)).toEqual(['placed', 'done']);
-  await expect(shop.write((sql) => sql.run('UPDATE orderEvent SET at = 0'))).rejects.toMatchObject({
+  await expect(
+    shop.write(({ sql }) => sql.run('UPDATE orderEvent SET at = 0')),
+  ).rejects.toMatchObject({
     message: expect.stringContaining('never rewritten'),
   });
 });
@@ -72,7 +74,7 @@ test('a repeated delivery takes the money once', async () => {
     await Promise.all([1, 2].map(() => shop.write(moveOrder, id, 'delivered', '500'))),
   ).toEqual([true, false]);
   await expect(shop.write(receivePayment, id, '1501')).rejects.toThrow('paymentOverBalance');
-  expect(await shop.read(getCustomerStake, ali)).toEqual({ orders: 1, owed: 1500 });
+  expect(await shop.query(getCustomerStake, ali)).toEqual({ orders: 1, owed: 1500 });
 });
 
 describe("an order's measurements", () => {
@@ -103,7 +105,7 @@ describe("an order's measurements", () => {
     expect(await chestOf(id)).toBe(40);
     await edit(id, { measurements: 'kurta-pajama' });
     expect(await chestOf(id)).toBe(42);
-    expect(await shop.read(listMeasurementSets, ali)).toHaveLength(1);
+    expect(await shop.query(listMeasurementSets, ali)).toHaveLength(1);
   });
 });
 
@@ -117,11 +119,11 @@ test('renaming or removing a garment type loses no order and no measurements', a
     garmentLabel: 'Kurta pajama',
     events: [{ type: 'placed' }],
   });
-  expect(await shop.read(listMeasurementSets, ali)).toMatchObject([
+  expect(await shop.query(listMeasurementSets, ali)).toMatchObject([
     { garmentName: 'Kurta', values: { chest: 40 } },
   ]);
   await shop.write(addGarmentType, { name: 'kurta' });
-  expect((await shop.read(listGarmentTypes)).filter((type) => !type.isRemoved)).toHaveLength(10);
+  expect((await shop.query(listGarmentTypes)).filter((type) => !type.isRemoved)).toHaveLength(10);
   await expect(shop.write(addGarmentType, { name: 'فراک' })).rejects.toMatchObject({
     fields: { name: { code: 'garmentExists' } },
   });

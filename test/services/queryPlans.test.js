@@ -35,36 +35,36 @@ test('the Dashboard scans only the index of orders that are ready', async () => 
 
 test('an order, a day, a customer and a shared phone are looked up without any scan', async () => {
   const steps = await planOf(async () => {
-    await shop.read(
+    await shop.query(
       getOrderWithTimeline,
-      (await shop.read(listOrders, { filter: 'pending', from: TODAY, to: TODAY })).rows[0]?.id ??
+      (await shop.query(listOrders, { filter: 'pending', from: TODAY, to: TODAY })).rows[0]?.id ??
         '',
     );
-    await shop.read(listOrders, { customerId: 'someone' });
-    await shop.read(listSharingPhone, { phone: '03001234567' });
+    await shop.query(listOrders, { customerId: 'someone' });
+    await shop.query(listSharingPhone, { phone: '03001234567' });
   });
   expect(scansIn(steps)).toEqual([]);
 });
 
 test.each([
   ['customers', listCustomers, {}],
-  ['customers by name', listCustomers, { query: 'ali' }],
-  ['customers by phone', listCustomers, { query: '+92300' }],
+  ['customers by name', listCustomers, { searchText: 'ali' }],
+  ['customers by phone', listCustomers, { searchText: '+92300' }],
   ['all orders', listOrders, { latestFirst: true }],
   ['pending orders', listOrders, { filter: 'pending' }],
   ['done orders', listOrders, { filter: 'done', latestFirst: true }],
-  ['orders by a common phone', listOrders, { query: '03' }],
-  ['orders by a rare name', listOrders, { query: 'raza' }],
+  ['orders by a common phone', listOrders, { searchText: '03' }],
+  ['orders by a rare name', listOrders, { searchText: 'raza' }],
 ])(
   'pages of %s come from an index, and later pages seek to their place',
   async (name, list, filters) => {
     const view = { ...filters, size: 1 };
-    const { next } = await shop.read(list, view);
-    for (const scan of scansIn(await planOf(() => shop.read(list, view))))
+    const { next } = await shop.query(list, view);
+    for (const scan of scansIn(await planOf(() => shop.query(list, view))))
       expect(scan).toMatch(/USING (COVERING )?INDEX/);
-    const later = scansIn(await planOf(() => shop.read(list, view, next)));
+    const later = scansIn(await planOf(() => shop.query(list, view, next)));
     // Finding the customers that an order search matches is one pass over their index.
-    const isOrderSearch = list === listOrders && filters.query;
+    const isOrderSearch = list === listOrders && filters.searchText;
     expect(later).toEqual(
       isOrderSearch ? ['SCAN customer USING COVERING INDEX customerByName'] : [],
     );

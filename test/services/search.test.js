@@ -23,13 +23,17 @@ test.each([
 ])('%j is found by %j and not by %j', async (stored, finding, missing) => {
   const shop = await openShop();
   await shop.order(await shop.customer(stored));
-  for (const query of [...finding, ...missing]) {
+  for (const searchText of [...finding, ...missing]) {
     const found = [
-      await shop.read(listCustomers, { query }),
-      await shop.read(listOrders, { query }),
+      await shop.query(listCustomers, { searchText }),
+      await shop.query(listOrders, { searchText }),
     ];
-    const expected = finding.includes(query) ? 1 : 0;
-    expect([query, ...found.map((page) => page.rows.length)]).toEqual([query, expected, expected]);
+    const expected = finding.includes(searchText) ? 1 : 0;
+    expect([searchText, ...found.map((page) => page.rows.length)]).toEqual([
+      searchText,
+      expected,
+      expected,
+    ]);
   }
 });
 
@@ -37,10 +41,10 @@ test('a family shares a phone and stays two customers', async () => {
   const shop = await openShop();
   await shop.customer();
   const exceptId = await shop.customer({ name: 'Sana Raza', phone: '+92 300 1234567' });
-  expect(await shop.read(listSharingPhone, { phone: '3001234567', exceptId })).toEqual([
+  expect(await shop.query(listSharingPhone, { phone: '3001234567', exceptId })).toEqual([
     { name: 'Ali Raza' },
   ]);
-  expect((await shop.read(listCustomers, {})).rows).toHaveLength(2);
+  expect((await shop.query(listCustomers, {})).rows).toHaveLength(2);
 });
 
 describe('in a shop of 900 customers', () => {
@@ -53,7 +57,7 @@ describe('in a shop of 900 customers', () => {
   async function everyPage(list, view) {
     const rows = [];
     for (let page = { next: undefined }; page.next !== null; rows.push(...page.rows))
-      page = await shop.read(list, view, page.next);
+      page = await shop.query(list, view, page.next);
     return rows;
   }
 
@@ -63,8 +67,8 @@ describe('in a shop of 900 customers', () => {
   });
 
   test('every filter, sort and kind of search gives what a plain filter gives', async () => {
-    const all = (await shop.read(listOrders, { size: 9999 })).rows;
-    for (const query of ['', 'a', 'raza', '03', '12', '#12']) {
+    const all = (await shop.query(listOrders, { size: 9999 })).rows;
+    for (const searchText of ['', 'a', 'raza', '03', '12', '#12']) {
       for (const [filter, latestFirst] of [
         ['all', true],
         ['all', false],
@@ -75,17 +79,17 @@ describe('in a shop of 900 customers', () => {
           ({ status }) => filter === 'all' || (status === 'pending') === (filter === 'pending'),
         );
         const numbered = inFilter.filter(
-          ({ orderNo }) => String(orderNo) === query.replace('#', ''),
+          ({ orderNo }) => String(orderNo) === searchText.replace('#', ''),
         );
         const matching = inFilter.filter(
           (order) =>
             !numbered.includes(order) &&
             [order.customerName, order.customerPhone].some((text) =>
-              searchKey(text).includes(query),
+              searchKey(text).includes(searchText),
             ),
         );
         const expected = [...numbered, ...(latestFirst ? matching.reverse() : matching)];
-        expect(await everyPage(listOrders, { query, filter, latestFirst })).toEqual(expected);
+        expect(await everyPage(listOrders, { searchText, filter, latestFirst })).toEqual(expected);
       }
     }
   });

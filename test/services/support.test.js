@@ -41,7 +41,7 @@ describe('the queue', () => {
     const shop = await openShop();
     await shop.write(queueSupportMessage, { body: 'Hello' });
     await createOutbox(shop.register, new StandInSender(mode), () => {})();
-    expect(await shop.read(listSupportMessages)).toMatchObject([{ status }]);
+    expect(await shop.query(listSupportMessages)).toMatchObject([{ status }]);
   });
 
   test('is sent in order and once, however many retries overlap', async () => {

@@ -3,9 +3,9 @@ import { sqliteProbe } from '../../scripts/node/expoSqlite';
 const FULL = 'database or disk is full';
 
 /** Fails every statement that `matches` until the returned function is called. */
-export function failStatements(matches) {
+export function failStatements(matches, message = FULL) {
   sqliteProbe.onStatement = (source) => {
-    if (matches(source)) throw new Error(FULL);
+    if (matches(source)) throw new Error(message);
   };
   return () => (sqliteProbe.onStatement = null);
 }

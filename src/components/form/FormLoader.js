@@ -1,18 +1,17 @@
-import { useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useRead } from '../../hooks/useRead';
+import { useLookup } from '../../hooks/useLookup';
 import Loaded from '../Loaded';
 import Page from '../Page';
 
 /** Reads what a form starts from, and from then on keeps the form up whatever later reads say. */
-export default function FormLoader({ title, read, input, Form }) {
-  const query = useRead(useRoute().key, read, input);
+export default function FormLoader({ title, find, input, Form }) {
+  const lookup = useLookup(find, input);
   const [start, setStart] = useState(null);
-  if (!start && query.data) setStart(query.data);
+  if (!start && lookup.data) setStart(lookup.data);
   if (start) return <Form title={title} {...start} />;
   return (
     <Page title={title}>
-      <Loaded query={query}>{() => null}</Loaded>
+      <Loaded lookup={lookup}>{() => null}</Loaded>
     </Page>
   );
 }

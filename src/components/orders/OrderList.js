@@ -5,12 +5,12 @@ import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import PagedList from '../PagedList';
 import OrderRow from './OrderRow';
 
-/** The pages of orders that `query` reads for `view`, each with the one-tap toggle. */
-export default function OrderList({ query, view, ...props }) {
+/** The pages of orders that `lookup` reads for `view`, each with the one-tap toggle. */
+export default function OrderList({ lookup, view, ...props }) {
   const navigation = useNavigation();
   const today = useToday();
   const { isHolding, moved, toggle } = useStatusMoves();
-  const rows = useSteadyRows(query.data, isHolding, view);
+  const rows = useSteadyRows(lookup.data, isHolding, view);
   const open = useCallback((id) => navigation.push('Order', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) => (
@@ -18,5 +18,5 @@ export default function OrderList({ query, view, ...props }) {
     ),
     [moved, open, today, toggle],
   );
-  return <PagedList query={query} data={rows} renderItem={renderItem} {...props} />;
+  return <PagedList lookup={lookup} data={rows} renderItem={renderItem} {...props} />;
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../../constants/theme';
 import { balanceOf } from '../../rules/money';
 import { daysLate, daysWaiting } from '../../rules/status';
-import { showBalance, showDay, showItems, showOrderName } from '../../utils/show';
+import { showBalance, showDay, showItems, showOrderName, showOrderNo } from '../../utils/show';
 import AppText from '../AppText';
 import { layout } from '../layout';
 import Pill from '../Pill';
@@ -54,7 +54,9 @@ function OrderRow({ section, movedTo, today, onOpen, onToggle, onDeliver, ...ord
     <View style={layout.listRow}>
       <Touch onPress={() => onOpen(order.id)} style={styles.summary}>
         <View style={styles.number}>
-          <AppText variant="badge" color={palette.brand} centered>{`#${order.orderNo}`}</AppText>
+          <AppText variant="badge" color={palette.brand} centered>
+            {showOrderNo(order.orderNo)}
+          </AppText>
         </View>
         <View style={layout.fill}>
           <View style={layout.ends}>

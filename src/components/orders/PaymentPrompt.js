@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext';
 import { useFields } from '../../hooks/useFields';
 import { useWrite } from '../../hooks/useWrite';
-import { balanceOf, readPayment } from '../../rules/money';
-import { readFields } from '../../rules/problems';
+import { balanceOf, parsePayment } from '../../rules/money';
+import { parseFields } from '../../rules/problems';
 import { oneOf } from '../../rules/text';
 import { tick } from '../../services/device/feedback';
 import { moveOrder, receivePayment } from '../../services/register/orderStatus';
@@ -14,9 +14,9 @@ import Prompt from '../Prompt';
 
 function amountReceived(order, shares, typed) {
   if (balanceOf(order) === 0) return null;
-  const { share } = readFields({ share: oneOf(shares) }, typed);
+  const { share } = parseFields({ share: oneOf(shares) }, typed);
   if (share === 'part')
-    return readFields({ amount: (text) => readPayment(text, order) }, typed).amount;
+    return parseFields({ amount: (text) => parsePayment(text, order) }, typed).amount;
   return share === 'all' ? balanceOf(order) : null;
 }
 
@@ -34,10 +34,10 @@ export default function PaymentPrompt({ order, isDelivery, onClose }) {
 
   async function save(typed) {
     const amount = amountReceived(order, shares, typed);
-    await write((sql) =>
+    await write((tx) =>
       isDelivery
-        ? moveOrder(sql, order.id, 'delivered', amount)
-        : receivePayment(sql, order.id, amount),
+        ? moveOrder(tx, order.id, 'delivered', amount)
+        : receivePayment(tx, order.id, amount),
     );
     tick();
     onClose();

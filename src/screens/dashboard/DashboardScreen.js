@@ -4,7 +4,7 @@ import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
 import PaymentPrompt from '../../components/orders/PaymentPrompt';
 import { useToday } from '../../context/TodayContext';
-import { useRead } from '../../hooks/useRead';
+import { useLookup } from '../../hooks/useLookup';
 import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import { getDashboard } from '../../services/register/dashboard';
 import { SHORT_LIMITS } from './sections';
@@ -15,15 +15,15 @@ import WorkList from './WorkList';
 export default function DashboardScreen() {
   const today = useToday();
   const [limits, setLimits] = useState(SHORT_LIMITS);
-  const query = useRead('dashboard', getDashboard, { today, limits });
+  const lookup = useLookup(getDashboard, { today, limits });
   const { isHolding, moved, toggle } = useStatusMoves();
-  const steady = useSteadyRows(query.data, isHolding, limits);
+  const steady = useSteadyRows(lookup.data, isHolding, limits);
   const [delivering, setDelivering] = useState(null);
   return (
     <View style={layout.fill}>
       <ShopBand />
       <View style={layout.fill}>
-        <Loaded query={query}>
+        <Loaded lookup={lookup}>
           {(dashboard) => (
             <WorkList
               dashboard={dashboard}

@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { layout } from '../../components/layout';
+import Card from '../../components/Card';
 import { useRegister } from '../../context/RegisterContext';
 import { useToast } from '../../context/ToastContext';
 import { useAttempt } from '../../hooks/useAttempt';
-import { useRead } from '../../hooks/useRead';
+import { useLookup } from '../../hooks/useLookup';
 import { useWrite } from '../../hooks/useWrite';
 import { makeBackup, noteBackedUp } from '../../services/backup/backUp';
 import { replacedCopyUri } from '../../services/backup/restore';
@@ -22,7 +21,7 @@ export default function BackupRows() {
   const showToast = useToast();
   const { attempt } = useAttempt();
   const restore = useRestore();
-  const replaced = useRead('replacedCopy', replacedCopyUri).data;
+  const replaced = useLookup(replacedCopyUri).data;
   const [progress, setProgress] = useState(null);
 
   async function backUp() {
@@ -36,7 +35,7 @@ export default function BackupRows() {
   }
 
   return (
-    <View style={layout.card}>
+    <Card>
       <SettingsRow
         icon="save-outline"
         label={t('backup.backUp')}
@@ -59,6 +58,6 @@ export default function BackupRows() {
       )}
       {progress !== null && <ProgressPrompt title={t('backup.making')} progress={progress} />}
       <RestorePrompt restore={restore} />
-    </View>
+    </Card>
   );
 }

@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import AppText from '../../components/AppText';
+import Card from '../../components/Card';
 import ChoiceField from '../../components/form/ChoiceField';
 import UnitField from '../../components/form/UnitField';
 import { layout } from '../../components/layout';
@@ -29,21 +30,21 @@ export default function SettingsScreen({ navigation }) {
   const setting = (name) => ({
     value: shop[name],
     onChange: (value) =>
-      attempt(() => write((sql) => saveShop(sql, { ...shop, [name]: value })).then(adoptShop)),
+      attempt(() => write((tx) => saveShop(tx, { ...shop, [name]: value })).then(adoptShop)),
   });
   return (
     <Page title={t('settings.title')}>
       <ScrollView contentContainerStyle={layout.content}>
-        <View style={layout.card}>
+        <Card>
           <ChoiceField
             label={t('settings.language')}
             options={LANGUAGE_OPTIONS}
             {...setting('language')}
           />
           <UnitField label={t('settings.defaultUnit')} {...setting('defaultUnit')} />
-        </View>
+        </Card>
         <BackupRows />
-        <View style={layout.card}>
+        <Card>
           {LINKS.map(({ screen, icon, label }) => (
             <SettingsRow
               key={screen}
@@ -52,7 +53,7 @@ export default function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate(screen)}
             />
           ))}
-        </View>
+        </Card>
         <AppText variant="detail" color={palette.muted} centered>
           {t('settings.version', { version: Constants.expoConfig.version })}
         </AppText>

@@ -1,13 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegister } from '../../context/RegisterContext';
 import { useToast } from '../../context/ToastContext';
-import { asProblem } from '../../rules/problems';
 import { checkBackup } from '../../services/backup/checkBackup';
 import { restoreBackup } from '../../services/backup/restore';
 import { discardPicked } from '../../services/device/files';
+import { noteFailure } from '../../services/errorLog';
+import { skipRepeats } from '../../utils/skipRepeats';
 
 /** The steps of a restore: pick, check, confirm, swap. `step` is what RestorePrompt shows. */
 export function useRestore() {
@@ -16,15 +17,11 @@ export function useRestore() {
   const queryClient = useQueryClient();
   const showToast = useToast();
   const [step, setStep] = useState(null);
-  const running = useRef(false);
+  const [once] = useState(skipRepeats);
   const working = (task) => (progress) => setStep({ task, progress });
 
-  async function run(action) {
-    if (running.current) return;
-    running.current = true;
-    await action().catch((error) => setStep({ problem: asProblem(error, 'restoreFailed') }));
-    running.current = false;
-  }
+  const run = (action) =>
+    once(action).catch((error) => setStep({ problem: noteFailure(error, 'restoreFailed') }));
 
   async function check(uri) {
     working('checking')(0);

@@ -1,13 +1,15 @@
 import { backupDatabaseAsync } from 'expo-sqlite';
+import { PHOTO_FOLDER } from '../../rules/photos';
 import { dayOf } from '../../utils/days';
 import { connect } from '../database/connection';
 import { createDatabaseFile } from '../device/databaseFiles';
 import { fileUri, readFile } from '../device/files';
-import { listPhotosInUse, PHOTO_FOLDER, sweepPhotos } from '../register/photos';
+import { listPhotosInUse, sweepPhotos } from '../register/photos';
 import { emptyFolder, OUTGOING_FOLDER } from './folders';
 import { BACKUP_TABLES, checkHeader, photoChecksum, recordsChecksum } from './format';
 
-export const noteBackedUp = (sql) => sql.run('UPDATE registerState SET notBackedUpSince = NULL');
+export const noteBackedUp = ({ sql }) =>
+  sql.run('UPDATE registerState SET notBackedUpSince = NULL');
 
 async function addPhotos(sql, onProgress) {
   const names = await listPhotosInUse(sql);
@@ -23,14 +25,14 @@ async function addPhotos(sql, onProgress) {
 /** Writes the database behind `source` and its photos into one file. The caller holds the queue. */
 export async function writeBackup(source, { folder, name, now, onProgress = () => {} }) {
   const { handle, save } = await createDatabaseFile(folder, name);
-  const backup = connect(handle);
+  const backup = connect(() => handle);
   try {
     await backupDatabaseAsync({ sourceDatabase: source, destDatabase: handle });
-    await backup.write(async (sql) => {
+    await backup.write(async ({ sql }) => {
       await sql.exec(
         `DELETE FROM draft; UPDATE registerState SET replacedCopy = NULL; ${BACKUP_TABLES}`,
       );
-      if (folder === OUTGOING_FOLDER) await noteBackedUp(sql);
+      if (folder === OUTGOING_FOLDER) await noteBackedUp({ sql });
       await addPhotos(sql, onProgress);
       await sql.insert('backupInfo', { createdAt: now, checksum: await recordsChecksum(sql) });
     });

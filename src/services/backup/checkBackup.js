@@ -14,11 +14,11 @@ async function schemaOf(sql) {
 }
 
 async function expectedSchema(version) {
-  const blank = connect(await openDatabaseAsync(':memory:', { useNewConnection: true }));
+  const blank = connect(() => openDatabaseAsync(':memory:', { useNewConnection: true }));
   try {
     await migrate(blank, 0, version);
-    await blank.read((sql) => sql.exec(BACKUP_TABLES));
-    return await blank.read(schemaOf);
+    await blank.hold((sql) => sql.exec(BACKUP_TABLES));
+    return await blank.query(schemaOf);
   } finally {
     await blank.close();
   }
@@ -65,14 +65,15 @@ export async function checkBackup(uri, onProgress = () => {}) {
   const version = await checkHeader(uri);
   const schema = await expectedSchema(version);
   await emptyFolder(INCOMING_FOLDER);
-  const copy = connect(await openDatabaseCopy(uri, INCOMING_FOLDER, 'incoming.db'));
+  const handle = await openDatabaseCopy(uri, INCOMING_FOLDER, 'incoming.db');
+  const copy = connect(() => handle);
   const close = () =>
     copy
       .close()
       .then(() => emptyFolder(INCOMING_FOLDER))
       .catch(console.warn);
   try {
-    const summary = await copy.read((sql) => checkContents(sql, schema, onProgress));
+    const summary = await copy.query((sql) => checkContents(sql, schema, onProgress));
     return { summary, version, copy, close };
   } catch (error) {
     await close();

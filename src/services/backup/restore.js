@@ -1,7 +1,8 @@
 import { backupDatabaseAsync } from 'expo-sqlite';
+import { PHOTO_FOLDER } from '../../rules/photos';
 import { migrate } from '../database/migrations';
 import { fileUri, readFile, writeFile } from '../device/files';
-import { PHOTO_FOLDER, sweepPhotos } from '../register/photos';
+import { sweepPhotos } from '../register/photos';
 import { getShop } from '../register/shop';
 import { writeBackup } from './backUp';
 import { forEachPhoto } from './checkBackup';
@@ -27,13 +28,13 @@ async function unpackPhoto({ name, checksum, bytes }) {
 
 /** Turns a checked copy into exactly the database that the register will be. */
 async function unpack({ copy, version }, replacedCopy, onProgress) {
-  await copy.write(async (sql) => {
+  await copy.write(async ({ sql }) => {
     await forEachPhoto(sql, onProgress, unpackPhoto);
     await sql.exec('DROP TABLE backupInfo; DROP TABLE backupPhoto; DELETE FROM draft');
     await sql.run('UPDATE registerState SET replacedCopy = $replacedCopy', { replacedCopy });
   });
   await migrate(copy, version);
-  await copy.read((sql) => sql.exec('VACUUM'));
+  await copy.hold((sql) => sql.exec('VACUUM'));
 }
 
 async function sweepFiles(sql) {
@@ -57,7 +58,7 @@ export function restoreBackup(register, checked, onProgress = () => {}) {
         });
       }
       await unpack(checked, replacedCopy, onProgress);
-      const shop = await checked.copy.read(getShop);
+      const shop = await checked.copy.query(getShop);
       await checked.copy.hold((_, sourceDatabase) =>
         backupDatabaseAsync({ sourceDatabase, destDatabase: handle }),
       );

@@ -17,7 +17,7 @@ export async function checkedVersion(sql) {
 
 export async function migrate(connection, from, to = FORMAT_VERSION) {
   for (let version = from + 1; version <= to; version += 1) {
-    await connection.write(async (sql) => {
+    await connection.write(async ({ sql }) => {
       await MIGRATIONS[version - 1](sql);
       await sql.exec(`PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${version}`);
     });

@@ -14,10 +14,10 @@ const SETTINGS = `
 `;
 
 export async function openRegister(options) {
-  const register = connect(await openDatabaseAsync('register.db'), options);
+  const register = connect(() => openDatabaseAsync('register.db'), options);
   try {
-    const version = await register.read(checkedVersion);
-    await register.read((sql) => sql.exec(SETTINGS));
+    const version = await register.query(checkedVersion);
+    await register.hold((sql) => sql.exec(SETTINGS));
     await migrate(register, version);
     return register;
   } catch (error) {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { PHOTO_FOLDER } from '../../rules/photos';
 import { Problem } from '../../rules/problems';
 import { adoptFile, discardPicked } from './files';
 
@@ -23,12 +24,12 @@ async function shrunkJpeg(uri) {
   return saved.uri;
 }
 
-/** Resolves to the new photo's name in `folder`, or null if the user chose none. */
-async function keepPicked(result, folder) {
+/** Resolves to the new photo's name, or null if the user chose none. */
+async function keepPicked(result) {
   const picked = result?.assets?.[0];
   if (!picked) return null;
   const name = `${randomUUID()}.jpg`;
-  await adoptFile(await shrunkJpeg(picked.uri), folder, name);
+  await adoptFile(await shrunkJpeg(picked.uri), PHOTO_FOLDER, name);
   await discardPicked(picked.uri);
   return name;
 }
@@ -38,16 +39,15 @@ function nameRefusal(error) {
   throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new Problem('cameraDenied') : error;
 }
 
-export async function takePhoto(folder) {
+export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new Problem('cameraDenied');
-  return keepPicked(await ImagePicker.launchCameraAsync(OPTIONS).catch(nameRefusal), folder);
+  return keepPicked(await ImagePicker.launchCameraAsync(OPTIONS).catch(nameRefusal));
 }
 
 /** The system's photo picker needs no permission. */
-export const choosePhoto = async (folder) =>
-  keepPicked(await ImagePicker.launchImageLibraryAsync(OPTIONS), folder);
+export const choosePhoto = async () =>
+  keepPicked(await ImagePicker.launchImageLibraryAsync(OPTIONS));
 
 /** The photo that was being taken when Android killed the app, if there was one. */
-export const recoverPhoto = async (folder) =>
-  keepPicked(await ImagePicker.getPendingResultAsync(), folder);
+export const recoverPhoto = async () => keepPicked(await ImagePicker.getPendingResultAsync());

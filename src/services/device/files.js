@@ -20,7 +20,12 @@ export async function readFile(folder, name) {
   return file.exists ? file.bytes() : null;
 }
 
-export const writeFile = async (folder, name, bytes) => fileAt(folder, name).write(bytes);
+export async function readText(folder, name) {
+  const file = fileAt(folder, name);
+  return file.exists ? file.text() : null;
+}
+
+export const writeFile = async (folder, name, contents) => fileAt(folder, name).write(contents);
 
 /** Takes a temporary file that another module made into app storage. */
 export const adoptFile = (uri, folder, name) =>

@@ -24,6 +24,8 @@ export async function readFile(folder, name) {
   return blob && new Uint8Array(await blob.arrayBuffer());
 }
 
+export const readText = async (folder, name) => (await blobAt(folder, name))?.text() ?? null;
+
 export async function writeFile(folder, name, contents) {
   const handle = await (await folderAt(folder)).getFileHandle(name, { create: true });
   const stream = await handle.createWritable();

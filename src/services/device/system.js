@@ -16,3 +16,11 @@ export function watchTimeZone() {
   const startingZone = currentZone();
   return { isStale: () => currentZone() !== startingZone };
 }
+
+const endApp = ErrorUtils.getGlobalHandler();
+
+export const watchCrashes = (onCrash) =>
+  ErrorUtils.setGlobalHandler((error, isFatal) => {
+    onCrash(error);
+    endApp(error, isFatal);
+  });

@@ -22,3 +22,8 @@ export const reloadApp = async () => location.reload();
 export const openSystemSettings = null;
 
 export const watchTimeZone = () => ({ isStale: () => false });
+
+export function watchCrashes(onCrash) {
+  window.onerror = (message, file, line, column, error) => void onCrash(error);
+  window.onunhandledrejection = ({ reason }) => onCrash(reason);
+}

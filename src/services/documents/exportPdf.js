@@ -22,18 +22,18 @@ const print = (context, title, body) =>
 export const exportReceipt = (context, order) =>
   print(context, `receipt-${order.orderNo}`, receipt(context, order));
 
-function headingFor({ t, today }, { filter = 'all', from, to, query }) {
+function headingFor({ t, today }, { filter = 'all', from, to, searchText }) {
   const parts = [
     t('orders.title'),
     t(`orders.filters.${filter}`),
     from ? t('pdf.range', { from: showDay(t, from), to: showDay(t, to) }) : showDay(t, today),
-    query?.trim() && t('pdf.search', { query }),
+    searchText?.trim() && t('pdf.search', { searchText }),
   ];
   return parts.filter(Boolean).join(' · ');
 }
 
 export async function exportOrders(context, register, view) {
-  const { rows } = await register.read((sql) =>
+  const { rows } = await register.query((sql) =>
     listOrders(sql, { ...view, size: MAX_PDF_ORDERS + 1 }),
   );
   if (rows.length === 0) throw new Problem('nothingToExport');

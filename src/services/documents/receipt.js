@@ -1,5 +1,5 @@
 import { amountsOf } from '../../rules/money';
-import { showDay, showItems, showRupees } from '../../utils/show';
+import { showDay, showItems, showOrderNo, showRupees } from '../../utils/show';
 import { html } from './html';
 import { phoneHtml, shopHeader } from './page';
 
@@ -27,7 +27,7 @@ export function receipt({ t, language, shop }, order) {
         </tr>`,
     );
   return html`${shopHeader(shop)}
-    <h2>${t('order.receipt')} · ${t('order.title', { number: `#${order.orderNo}` })}</h2>
+    <h2>${t('order.receipt')} · ${t('order.title', { number: showOrderNo(order.orderNo) })}</h2>
     <table class="receipt">
       ${rows}
     </table>`;

@@ -1,11 +1,11 @@
 import { normalizePhone } from '../../rules/phones';
 import { Problem } from '../../rules/problems';
-import { readCustomer } from '../../rules/records';
-import { readSearch, searchKey } from '../../rules/search';
+import { parseCustomer } from '../../rules/records';
+import { parseSearch, searchKey } from '../../rules/search';
 import { PAGE_SIZE, pageOf } from './paging';
 import { releasePhotos } from './photos';
 
-/** Takes its parameters from `readSearch`, and needs only the customerByName index. */
+/** Takes its parameters from `parseSearch`, and needs only the customerByName index. */
 export const customerMatches = (search) =>
   search.phonePart === null
     ? 'instr(searchName, $name)'
@@ -20,8 +20,8 @@ export async function requireCustomer(sql, id) {
   return customer;
 }
 
-export async function listCustomers(sql, { query = '', size = PAGE_SIZE }, after) {
-  const search = readSearch(query);
+export async function listCustomers(sql, { searchText = '', size = PAGE_SIZE }, after) {
+  const search = parseSearch(searchText);
   const conditions = [
     search && customerMatches(search),
     after && '(searchName, phoneNormalized, rowid) > ($searchName, $phoneNormalized, $position)',
@@ -52,39 +52,39 @@ export const getCustomerStake = (sql, id) =>
     { id },
   );
 
-function columnsFrom(sql, typed) {
-  const customer = readCustomer(typed);
+function columnsFrom(tx, typed) {
+  const customer = parseCustomer(typed);
   return {
     ...customer,
     searchName: searchKey(customer.name),
     phoneNormalized: normalizePhone(customer.phone),
-    updatedAt: sql.now,
+    updatedAt: tx.now,
   };
 }
 
-export async function addCustomer(sql, typed) {
-  const id = sql.newId();
-  await sql.insert('customer', { ...columnsFrom(sql, typed), id, createdAt: sql.now });
+export async function addCustomer(tx, typed) {
+  const id = tx.newId();
+  await tx.sql.insert('customer', { ...columnsFrom(tx, typed), id, createdAt: tx.now });
   return id;
 }
 
-export async function editCustomer(sql, id, typed) {
-  const columns = columnsFrom(sql, typed);
-  const before = await requireCustomer(sql, id);
-  await sql.update('customer', id, columns);
-  releasePhotos(sql, [before.photoUri]);
+export async function editCustomer(tx, id, typed) {
+  const columns = columnsFrom(tx, typed);
+  const before = await requireCustomer(tx.sql, id);
+  await tx.sql.update('customer', id, columns);
+  releasePhotos(tx, [before.photoUri]);
   return id;
 }
 
-export async function deleteCustomer(sql, id) {
-  const owners = await sql.all(
+export async function deleteCustomer(tx, id) {
+  const owners = await tx.sql.all(
     `SELECT photoUri FROM customer WHERE id = $id
      UNION SELECT photoUri FROM orders WHERE customerId = $id`,
     { id },
   );
-  await sql.run('DELETE FROM customer WHERE id = $id', { id });
+  await tx.sql.run('DELETE FROM customer WHERE id = $id', { id });
   releasePhotos(
-    sql,
+    tx,
     owners.map((owner) => owner.photoUri),
   );
 }

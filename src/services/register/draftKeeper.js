@@ -7,7 +7,7 @@ export function createDraftKeeper(register, restored) {
   const quietly = (task) => register.write(task).catch(console.warn);
 
   function discard(key) {
-    if (stored.delete(key)) quietly((sql) => deleteDraft(sql, key));
+    if (stored.delete(key)) quietly((tx) => deleteDraft(tx, key));
   }
 
   return {
@@ -16,7 +16,7 @@ export function createDraftKeeper(register, restored) {
     discard,
     store(draft) {
       stored.set(draft.route.key, draft.typed);
-      return quietly((sql) => storeDraft(sql, draft));
+      return quietly((tx) => storeDraft(tx, draft));
     },
     /** For a draft that was deleted in the transaction that saved its form. */
     forget: (key) => stored.delete(key),

@@ -6,18 +6,18 @@ export async function listDrafts(sql) {
   return drafts.map(({ route, typed }) => ({ route: JSON.parse(route), typed: JSON.parse(typed) }));
 }
 
-export async function deleteDraft(sql, routeKey) {
-  const draft = await sql.first('SELECT photoUri FROM draft WHERE routeKey = $routeKey', {
+export async function deleteDraft(tx, routeKey) {
+  const draft = await tx.sql.first('SELECT photoUri FROM draft WHERE routeKey = $routeKey', {
     routeKey,
   });
   if (!draft) return;
-  await sql.run('DELETE FROM draft WHERE routeKey = $routeKey', { routeKey });
-  releasePhotos(sql, [draft.photoUri]);
+  await tx.sql.run('DELETE FROM draft WHERE routeKey = $routeKey', { routeKey });
+  releasePhotos(tx, [draft.photoUri]);
 }
 
-export async function storeDraft(sql, { route: { key, name, params }, depth, typed }) {
-  await deleteDraft(sql, key);
-  await sql.insert('draft', {
+export async function storeDraft(tx, { route: { key, name, params }, depth, typed }) {
+  await deleteDraft(tx, key);
+  await tx.sql.insert('draft', {
     routeKey: key,
     depth,
     route: JSON.stringify({ key, name, params }),

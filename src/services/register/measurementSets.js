@@ -1,4 +1,4 @@
-import { readMeasurementSet } from '../../rules/measurements';
+import { parseMeasurementSet } from '../../rules/measurements';
 
 export async function listMeasurementSets(sql, customerId) {
   const sets = await sql.all(
@@ -10,14 +10,14 @@ export async function listMeasurementSets(sql, customerId) {
   return sets.map((set) => ({ ...set, values: JSON.parse(set.values) }));
 }
 
-export async function saveMeasurementSet(sql, customerId, typed) {
-  const set = readMeasurementSet(typed);
-  await sql.run(
+export async function saveMeasurementSet(tx, customerId, typed) {
+  const set = parseMeasurementSet(typed);
+  await tx.sql.run(
     `INSERT INTO measurementSet (id, customerId, garmentTypeId, unit, "values", notes, updatedAt)
      VALUES ($id, $customerId, $garmentTypeId, $unit, $values, $notes, $now)
      ON CONFLICT (customerId, garmentTypeId)
      DO UPDATE SET unit = $unit, "values" = $values, notes = $notes, updatedAt = $now`,
-    { ...set, id: sql.newId(), customerId, values: JSON.stringify(set.values), now: sql.now },
+    { ...set, id: tx.newId(), customerId, values: JSON.stringify(set.values), now: tx.now },
   );
   return set.garmentTypeId;
 }

@@ -1,4 +1,4 @@
-import { readSearch } from '../../rules/search';
+import { parseSearch } from '../../rules/search';
 import { customerMatches } from './customers';
 import { PAGE_SIZE, pageOf } from './paging';
 
@@ -49,12 +49,12 @@ async function planList(sql, view, search) {
 }
 
 /**
- * One page of the orders in a view: `filter`, `query`, `customerId`, the days `from` and `to`,
+ * One page of the orders in a view: `filter`, `searchText`, `customerId`, the days `from` and `to`,
  * and `latestFirst`. An order whose number was typed comes before everything else.
  */
 export async function listOrders(sql, view, after) {
-  const { query = '', size = PAGE_SIZE, latestFirst } = view;
-  const search = readSearch(query);
+  const { searchText = '', size = PAGE_SIZE, latestFirst } = view;
+  const search = parseSearch(searchText);
   const { index, condition, found } = await planList(sql, view, search);
   const values = {
     ...view,

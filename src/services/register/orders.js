@@ -1,6 +1,6 @@
 import { findGarment } from '../../rules/garments';
 import { chosenSet, snapshotOf } from '../../rules/measurements';
-import { changesBetween, readOrder } from '../../rules/orders';
+import { changesBetween, parseOrder } from '../../rules/orders';
 import { Problem } from '../../rules/problems';
 import { standingAt, statusAfterEdit } from '../../rules/status';
 import { requireCustomer } from './customers';
@@ -48,7 +48,7 @@ async function snapshotFor(sql, order, choice, before) {
 
 /** The order that a form describes. `typed.measurements` is explained at `chosenSet`. */
 async function orderFrom(sql, typed, before) {
-  const { garment, ...fields } = readOrder(typed);
+  const { garment, ...fields } = parseOrder(typed);
   const customer = await requireCustomer(sql, fields.customerId);
   const order = { ...fields, ...(await garmentFor(sql, garment, before)) };
   const choice = typed.measurements ?? (before ? 'keep' : 'matching');
@@ -56,45 +56,45 @@ async function orderFrom(sql, typed, before) {
   return { ...order, measurementSnapshot, customerName: customer.name };
 }
 
-const columnsOf = (sql, { customerName, measurementSnapshot, ...columns }) => ({
+const columnsOf = (tx, { customerName, measurementSnapshot, ...columns }) => ({
   ...columns,
   measurementSnapshot: measurementSnapshot && JSON.stringify(measurementSnapshot),
-  updatedAt: sql.now,
+  updatedAt: tx.now,
 });
 
-export async function placeOrder(sql, typed) {
-  const order = await orderFrom(sql, typed);
-  await sql.run('UPDATE registerState SET lastOrderNo = lastOrderNo + 1');
-  const { orderNo } = await sql.first('SELECT lastOrderNo AS orderNo FROM registerState');
-  const id = sql.newId();
-  await sql.insert('orders', {
-    ...columnsOf(sql, order),
+export async function bookOrder(tx, typed) {
+  const order = await orderFrom(tx.sql, typed);
+  await tx.sql.run('UPDATE registerState SET lastOrderNo = lastOrderNo + 1');
+  const { orderNo } = await tx.sql.first('SELECT lastOrderNo AS orderNo FROM registerState');
+  const id = tx.newId();
+  await tx.sql.insert('orders', {
+    ...columnsOf(tx, order),
     id,
     orderNo,
     status: 'pending',
-    createdAt: sql.now,
+    createdAt: tx.now,
   });
-  await addEvent(sql, id, 'placed', { advance: order.advancePaid });
+  await addEvent(tx, id, 'placed', { advance: order.advancePaid });
   return id;
 }
 
-export async function editOrder(sql, id, typed) {
-  const before = await requireOrder(sql, id);
+export async function editOrder(tx, id, typed) {
+  const before = await requireOrder(tx.sql, id);
   const after = {
-    ...(await orderFrom(sql, typed, before)),
-    ...standingAt(before, statusAfterEdit(before, typed.status), sql.now),
+    ...(await orderFrom(tx.sql, typed, before)),
+    ...standingAt(before, statusAfterEdit(before, typed.status), tx.now),
   };
   const changes = changesBetween(before, after);
   if (changes.length > 0) {
-    await sql.update('orders', id, columnsOf(sql, after));
-    await addEvent(sql, id, 'edited', { changes });
-    releasePhotos(sql, [before.photoUri]);
+    await tx.sql.update('orders', id, columnsOf(tx, after));
+    await addEvent(tx, id, 'edited', { changes });
+    releasePhotos(tx, [before.photoUri]);
   }
   return id;
 }
 
-export async function deleteOrder(sql, id) {
-  const order = await getOrder(sql, id);
-  await sql.run('DELETE FROM orders WHERE id = $id', { id });
-  releasePhotos(sql, [order?.photoUri]);
+export async function deleteOrder(tx, id) {
+  const order = await getOrder(tx.sql, id);
+  await tx.sql.run('DELETE FROM orders WHERE id = $id', { id });
+  releasePhotos(tx, [order?.photoUri]);
 }

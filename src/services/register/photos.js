@@ -1,6 +1,5 @@
+import { PHOTO_FOLDER } from '../../rules/photos';
 import { deleteFile, listFiles } from '../device/files';
-
-export const PHOTO_FOLDER = 'photos';
 
 const PHOTOS_IN_USE = ['customer', 'orders', 'draft']
   .map((table) => `SELECT photoUri FROM ${table} WHERE photoUri IS NOT NULL`)
@@ -11,10 +10,10 @@ export const listPhotosInUse = async (sql) => [
 ];
 
 /** After the commit, deletes each of these photos that no record or draft shows any more. */
-export function releasePhotos(sql, names) {
+export function releasePhotos(tx, names) {
   for (const name of names.filter(Boolean)) {
-    sql.afterCommit(async () => {
-      const use = await sql.first(`SELECT 1 FROM (${PHOTOS_IN_USE}) WHERE photoUri = $name`, {
+    tx.afterCommit(async () => {
+      const use = await tx.sql.first(`SELECT 1 FROM (${PHOTOS_IN_USE}) WHERE photoUri = $name`, {
         name,
       });
       if (!use) await deleteFile(PHOTO_FOLDER, name);

@@ -1,10 +1,10 @@
-import { readShop } from '../../rules/records';
+import { parseShop } from '../../rules/records';
 
 export const getShop = (sql) => sql.first('SELECT * FROM shop');
 
-export async function saveShop(sql, typed) {
-  const shop = readShop(typed);
-  if (await getShop(sql)) await sql.update('shop', 'shop', shop);
-  else await sql.insert('shop', { ...shop, id: 'shop', createdAt: sql.now });
-  return getShop(sql);
+export async function saveShop(tx, typed) {
+  const shop = parseShop(typed);
+  if (await getShop(tx.sql)) await tx.sql.update('shop', 'shop', shop);
+  else await tx.sql.insert('shop', { ...shop, id: 'shop', createdAt: tx.now });
+  return getShop(tx.sql);
 }

@@ -1,4 +1,4 @@
-import { readSupportMessage } from '../../rules/records';
+import { parseSupportMessage } from '../../rules/records';
 
 export const listSupportMessages = (sql) =>
   sql.all('SELECT * FROM supportMessage ORDER BY sequence DESC');
@@ -6,12 +6,15 @@ export const listSupportMessages = (sql) =>
 export const firstQueuedMessage = (sql) =>
   sql.first("SELECT * FROM supportMessage WHERE status = 'queued' ORDER BY sequence LIMIT 1");
 
-export const queueSupportMessage = (sql, typed) =>
-  sql.insert('supportMessage', {
-    ...readSupportMessage(typed),
-    id: sql.newId(),
+export function queueSupportMessage({ sql, now, newId }, typed) {
+  const { body, replyPhone } = parseSupportMessage(typed);
+  return sql.insert('supportMessage', {
+    id: newId(),
+    body: typed.details ? `${body}\n\n${typed.details}` : body,
+    replyPhone,
     status: 'queued',
-    createdAt: sql.now,
+    createdAt: now,
   });
+}
 
-export const setMessageStatus = (sql, id, status) => sql.update('supportMessage', id, { status });
+export const setMessageStatus = (tx, id, status) => tx.sql.update('supportMessage', id, { status });

@@ -1,9 +1,9 @@
-export const addEvent = (sql, orderId, type, note = {}) =>
-  sql.insert('orderEvent', {
-    id: sql.newId(),
+export const addEvent = (tx, orderId, type, note = {}) =>
+  tx.sql.insert('orderEvent', {
+    id: tx.newId(),
     orderId,
     type,
-    at: sql.now,
+    at: tx.now,
     note: JSON.stringify(note),
   });
 

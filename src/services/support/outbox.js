@@ -6,11 +6,11 @@ export function createOutbox(register, sender, onChange) {
   const enqueue = oneAtATime();
   return () =>
     enqueue(async () => {
-      for (let message; (message = await register.read(firstQueuedMessage));) {
+      for (let message; (message = await register.query(firstQueuedMessage));) {
         const { id } = message;
         const status = await sender.send(message);
         if (status === 'queued') return;
-        await register.write((sql) => setMessageStatus(sql, id, status));
+        await register.write((tx) => setMessageStatus(tx, id, status));
         onChange();
       }
     });

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useRegister } from '../context/RegisterContext';
+import { noteFailure } from '../services/errorLog';
+
+// A hidden screen keeps what it has, and looks again when it is shown if anything was written.
+
+const finders = [];
+
+/** A lookup is known by its function and input, so that no screen has a key to spell. */
+function keyFor(find, input) {
+  if (!finders.includes(find)) finders.push(find);
+  return [finders.indexOf(find), input];
+}
+
+const ask = (register, find, ...inputs) =>
+  register
+    .query((sql) => find(sql, ...inputs))
+    .catch((error) => Promise.reject(noteFailure(error, 'readFailed')));
+
+/**
+ * Runs `find(sql, input)`, a function of a module's top level. While a new input is being looked
+ * up the last answer stays, unless `keepPrevious` is false because it would be mistaken for the new.
+ */
+export function useLookup(find, input, { keepPrevious = true } = {}) {
+  const { register } = useRegister();
+  return useQuery({
+    queryKey: keyFor(find, input),
+    queryFn: () => ask(register, find, input),
+    enabled: useIsFocused(),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+  });
+}
+
+const allRows = ({ pages }) => pages.flatMap((page) => page.rows);
+
+/** Runs `list(sql, view, after)` a page at a time. Each view has its own answer, so none overtakes. */
+export function usePagedLookup(list, view) {
+  const { register } = useRegister();
+  return useInfiniteQuery({
+    queryKey: keyFor(list, view),
+    queryFn: ({ pageParam }) => ask(register, list, view, pageParam),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    select: allRows,
+    enabled: useIsFocused(),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import CustomerRow from '../../../components/CustomerRow';
+import Field from '../../../components/form/Field';
+import TextField from '../../../components/form/TextField';
+import { layout } from '../../../components/layout';
+import Loaded from '../../../components/Loaded';
+import QuietButton from '../../../components/QuietButton';
+import { palette, space } from '../../../constants/theme';
+import { useLookup, usePagedLookup } from '../../../hooks/useLookup';
+import { getCustomer, listCustomers } from '../../../services/register/customers';
+import { leftToRight } from '../../../utils/script';
+
+const SHOWN_AT_A_TIME = 4;
+
+function ChosenCustomer({ value, onChange }) {
+  const { t } = useTranslation();
+  const lookup = useLookup(getCustomer, value, { keepPrevious: false });
+  return (
+    <Field label={t('order.customer')}>
+      <View style={[layout.listRow, styles.row, styles.chosen]}>
+        <View style={layout.fill}>
+          <Loaded lookup={lookup}>
+            {({ name, phone }) => (
+              <>
+                <AppText variant="strong">{name}</AppText>
+                <AppText variant="detail" color={palette.muted}>
+                  {leftToRight(phone)}
+                </AppText>
+              </>
+            )}
+          </Loaded>
+        </View>
+        <QuietButton label={t('order.changeCustomer')} onPress={() => onChange(null)} />
+      </View>
+    </Field>
+  );
+}
+
+function CustomerSearch({ problem, refusal, onChange, onNew }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const found = usePagedLookup(listCustomers, { searchText, size: SHOWN_AT_A_TIME });
+  return (
+    <View style={layout.stack}>
+      <TextField
+        label={t('order.customer')}
+        placeholder={t('customers.searchHint')}
+        kind="search"
+        value={searchText}
+        onChange={setSearchText}
+        problem={problem}
+        refusal={refusal}
+      />
+      <Loaded lookup={found}>
+        {(rows) =>
+          rows.map((row) => (
+            <CustomerRow key={row.id} {...row} onPress={onChange} style={styles.row} />
+          ))
+        }
+      </Loaded>
+      {found.data?.length === 0 && searchText !== '' && (
+        <AppText color={palette.muted} centered>
+          {t('common.noMatch')}
+        </AppText>
+      )}
+      <View style={layout.wrap}>
+        <QuietButton
+          tinted
+          icon="person-add-outline"
+          label={t('customer.new')}
+          onPress={() => onNew(searchText)}
+        />
+        {found.hasNextPage && (
+          <QuietButton
+            icon="chevron-down"
+            label={t('order.moreCustomers')}
+            onPress={() => found.fetchNextPage()}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+export default function CustomerPicker(props) {
+  return props.value ? <ChosenCustomer {...props} /> : <CustomerSearch {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: 0, marginBottom: 0 },
+  chosen: { minHeight: 64, paddingStart: space.md, paddingVertical: space.sm },
+});

@@ -1,0 +1,251 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { impactAsync } from 'expo-haptics';
+import * as ImagePicker from 'expo-image-picker';
+import { getCalendars, getLocales } from 'expo-localization';
+import * as MailComposer from 'expo-mail-composer';
+import { I18nManager, Linking } from 'react-native';
+import { stepsFor } from '../../scripts/drive/steps';
+import { sqliteProbe } from '../../scripts/node/expoSqlite';
+import { deleteFile, listFiles } from '../../src/services/device/files';
+import { SupportSender } from '../../src/services/support/SupportSender';
+import * as show from '../../src/utils/show';
+import { shopWithCustomer, shopWithOrder } from '../journeys/shops';
+import { failStatements } from '../support/fullDisk';
+import { StandInSender } from '../support/standInSender';
+import { pickedPhoto, setAppState } from './device';
+import { receivedMessages } from './network';
+import { pause, until } from './screen';
+import { user } from './user';
+
+const steps = stepsFor(user);
+const PHONE_FULL = /^The phone is full\./;
+
+describe('direction', () => {
+  test('an Urdu phone starts in Urdu, and restarts once to become English', async () => {
+    getLocales.mockReturnValue([{ languageCode: 'ur' }]);
+    await user.start();
+    await user.type('دکان کا نام', 'Madina Tailors');
+    await user.choose('English');
+    await steps.save();
+    await user.see('Madina Tailors');
+    await user.seeDirection('ltr');
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('Expo Go, which forgets the direction, restarts only once', async () => {
+    I18nManager.forceRTL.mockImplementation(() => {});
+    await stepsFor(user, 'ur').setUpShop();
+    await pause(300);
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a change of time zone restarts the app, since Hermes would not notice it', async () => {
+  await steps.setUpShop();
+  getCalendars.mockReturnValue([{ timeZone: 'Asia/Dubai' }]);
+  act(() => setAppState('active'));
+  await until('a restart', () => reloadAppAsync.mock.calls);
+  await user.see('Madina Tailors');
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+describe('photos', () => {
+  beforeEach(async () => {
+    await steps.setUpShop();
+    await user.tap('New customer');
+    await steps.fillCustomer();
+  });
+
+  test('a refused camera offers the settings, and the customer still saves', async () => {
+    ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await user.tap('Take photo');
+    await user.tap('Open phone settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await steps.save();
+    await user.seeButton('Add measurements');
+  });
+
+  test('being killed behind the camera keeps the text and the photo', async () => {
+    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    await user.tap('Take photo');
+    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(
+      pickedPhoto({ width: 1500, height: 3000 }),
+    );
+    await user.restart();
+    await user.seeTyped('Name', 'Ali Raza');
+    await user.seePhoto({ width: 512, height: 1024 });
+  });
+
+  test('the gallery asks no permission, a small photo is not enlarged, and an abandoned one is deleted', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue(pickedPhoto({ width: 300, height: 200 }));
+    await user.tap('Choose photo');
+    await user.seePhoto({ width: 300, height: 200 });
+    expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+    await steps.back();
+    await user.tap('Discard');
+    await waitFor(async () => expect(await listFiles('photos')).toEqual([]));
+  });
+
+  test('a missing file shows the placeholder', async () => {
+    await user.takePhoto();
+    await steps.save();
+    await user.seeButton('Add measurements');
+    await deleteFile('photos', (await listFiles('photos'))[0]);
+    await user.restart();
+    await user.tap('Customers');
+    await user.see('Ali Raza');
+    await pause(100);
+    expect(screen.queryByLabelText('Photo')).toBeNull();
+  });
+});
+
+describe('with a full disk', () => {
+  test('a form says so and keeps its text, and saves once there is room', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    await shopWithCustomer(user);
+    await user.tap('New order');
+    await steps.fillOrder();
+    const makeRoom = failStatements((source) => source === 'COMMIT');
+    await steps.save();
+    await user.see(PHONE_FULL);
+    await user.seeTyped('Total price', '3000');
+    makeRoom();
+    await steps.save();
+    await user.see('Order #1');
+  });
+
+  test('a tapped row stays pending and a message says so', async () => {
+    await shopWithOrder(user);
+    failStatements((source) => source.startsWith('INSERT INTO orderEvent'));
+    await user.tap('Mark done: #1 Ali Raza');
+    await user.see(PHONE_FULL);
+    await user.seeButton('Mark done: #1 Ali Raza');
+    await steps.seeCounts(1, 1, 0);
+    expect(impactAsync).not.toHaveBeenCalled();
+  });
+});
+
+describe('Retry recovers, with nothing deleted, from', () => {
+  beforeEach(async () => {
+    await shopWithOrder(user);
+  });
+
+  test.each([
+    ['a database that will not open', /^PRAGMA/, 'The register could not be opened.'],
+    ['a failed read', /FROM tally/, 'Could not read the register.'],
+  ])('%s', async (name, statement, message) => {
+    const mend = failStatements((source) => statement.test(source), 'disk I/O error');
+    await user.restart();
+    await user.see(message);
+    mend();
+    await user.tap(/^Retry/);
+    await steps.seeCounts(1, 1, 0);
+  });
+
+  test('a render error', async () => {
+    console.error.mockImplementation(() => {});
+    const broken = jest.spyOn(show, 'showMoment').mockImplementation(() => {
+      throw new Error('broken');
+    });
+    await user.open('Ali Raza');
+    await user.see('This screen could not be shown.');
+    broken.mockRestore();
+    await user.tap(/^Retry/);
+    await user.see('Placed');
+  });
+});
+
+test('the second half of a double tap does not reach the dialog that the first opened', async () => {
+  await shopWithOrder(user);
+  await user.open('Ali Raza');
+  await user.doubleTap('Delete', 'Cancel');
+  await user.see('Delete #1 Ali Raza?');
+});
+
+test('a bug in a save is not called a full phone, and its details go only if the tailor asks', async () => {
+  await shopWithOrder(user);
+  sqliteProbe.onStatement = (source) => {
+    if (source.startsWith('UPDATE orders')) throw new TypeError('Cannot read Ali Raza');
+  };
+  await user.tap('Mark done: #1 Ali Raza');
+  await user.see(/^Could not save\. Try again/);
+  await user.restart();
+  await user.tap('Settings');
+  await user.tap('Contact us');
+  await user.type('Message', 'Plain');
+  await user.tap('Send');
+  await user.see('Sent');
+  await user.tick('Attach problem details');
+  await user.see(/saveFailed TypeError .*expoSqlite\.js/);
+  await user.type('Message', 'With details');
+  await user.tap('Send');
+  await until('two messages', () => receivedMessages().length === 2);
+  const [plain, detailed] = receivedMessages()
+    .map(({ body }) => body)
+    .sort();
+  expect([plain, detailed]).toEqual([
+    'Plain',
+    expect.stringMatching(/^With details\n.*TypeError/s),
+  ]);
+  expect(detailed).not.toContain('Ali Raza');
+});
+
+describe('Contact us', () => {
+  let sender;
+  beforeEach(async () => {
+    sender = new StandInSender('unreachable');
+    jest
+      .spyOn(SupportSender.prototype, 'send')
+      .mockImplementation((message) => sender.send(message));
+    await steps.setUpShop();
+    await user.tap('Settings');
+    await user.tap('Contact us');
+    await user.type('Message', 'Salaam');
+    await user.tap('Send');
+    await user.see('Queued');
+  });
+  afterEach(() => {
+    delete process.env.EXPO_PUBLIC_SUPPORT_EMAIL;
+    SupportSender.prototype.send.mockRestore();
+  });
+
+  test('says so when the app was built with no address', async () => {
+    delete process.env.EXPO_PUBLIC_SUPPORT_URL;
+    await user.type('Message', 'Again');
+    await user.see(/no support address/);
+  });
+
+  const reconnect = () =>
+    act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true }));
+
+  test('sends the queue when a connection comes', async () => {
+    sender.mode = 'succeed';
+    await reconnect();
+    await user.see('Sent');
+  });
+
+  test('sends the queue at start-up', async () => {
+    sender.mode = 'succeed';
+    await user.restart();
+    await waitFor(() => expect(sender.received).toMatchObject([{ body: 'Salaam' }]));
+  });
+
+  test('offers the mail app for a refused message, and never calls that sent', async () => {
+    sender.mode = 'refuse';
+    await reconnect();
+
+    await user.tap('Open mail app');
+    await user.see(/no mail address/);
+    process.env.EXPO_PUBLIC_SUPPORT_EMAIL = 'help@example.test';
+    await user.tap('Open mail app');
+    await user.see(/no mail app/);
+    MailComposer.isAvailableAsync.mockResolvedValueOnce(true);
+    await user.tap('Open mail app');
+    expect(MailComposer.composeAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ recipients: ['help@example.test'], body: 'Salaam' }),
+    );
+    await user.see('Failed');
+  });
+});
