@@ -8,7 +8,7 @@ require('./scripts/node/standIns');
 module.exports = {
   testDir: 'e2e',
   fullyParallel: true,
-  workers: '100%',
+  workers: require('node:os').availableParallelism(),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',
