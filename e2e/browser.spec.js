@@ -1,9 +1,8 @@
-import { pathToFileURL } from 'node:url';
 import { browserUser } from '../scripts/drive/browserUser';
 import { stepsFor } from '../scripts/drive/steps';
 import { dumpRegister } from '../scripts/faults/audit';
 import { restoreFrom } from '../scripts/node/restoreFrom';
-import { openRegister } from '../src/services/database/openRegister';
+import { openRegister } from '../src/services/upgrade';
 import { expect, test } from './fixtures';
 import { due, openShop, scrollBy, TODAY } from './shops';
 
@@ -44,7 +43,7 @@ test("a browser's backup, photo included, passes the phone's checks and restores
   await steps.back();
   await user.tap('Settings');
   const onPhone = await openRegister();
-  await restoreFrom(onPhone, pathToFileURL(await user.backUp()).href);
+  await restoreFrom(onPhone, await user.backUp());
   const restored = await onPhone.query(dumpRegister);
   expect(restored).toMatchObject({
     shop: [{ name: 'مدینہ ٹیلرز' }],

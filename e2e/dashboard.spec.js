@@ -164,22 +164,22 @@ test('coming back keeps the scroll position, with no flash of zeros', async ({ u
   expect(await page.evaluate(() => window.flashed)).toBe(false);
 });
 
-test('a week of work without a backup brings one line, which a backup clears', async ({
+test('a week of work without a backup brings a button into the band, which a backup clears', async ({
   user,
   page,
 }) => {
-  const reminder = 'Over a week of work has no backup';
+  const reminder = 'No backup of recent work';
   await openShop(user, due(1, TODAY));
   await user.tap('Mark done: #1 Customer 1');
   await stepsFor(user).seeCounts(1, 0, 1);
   await page.clock.setSystemTime(new Date('2027-01-12T10:00+05:00'));
   await user.see('6 days');
-  await user.notSee(reminder);
+  await expect(user.button(reminder)).toHaveCount(0);
   await page.clock.setSystemTime(new Date('2027-01-13T10:00+05:00'));
   await user.tap(reminder);
   await user.backUp();
-  await user.see(/^The backup file is made/);
+  await user.tap('Yes, it is sent');
   await user.tap('Back');
   await user.see('7 days');
-  await user.notSee(reminder);
+  await expect(user.button(reminder)).toHaveCount(0);
 });

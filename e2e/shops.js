@@ -1,6 +1,5 @@
 import { centreOf } from '../scripts/drive/browserUser';
 import { wordsIn } from '../scripts/drive/steps';
-import { noteBackedUp } from '../src/services/backup/backUp';
 import { moveOrder } from '../src/services/register/orderStatus';
 import { saveShop } from '../src/services/register/shop';
 import { openShop as openServices, SHOP_PROFILE } from '../test/support/shop';
@@ -25,7 +24,9 @@ async function writeShop(orders, profile) {
     shop.clock.now = doneOn && Date.parse(`${doneOn}T12:00`);
     if (doneOn) await shop.write(moveOrder, id, 'done');
   }
-  await shop.register.write(noteBackedUp);
+  await shop.register.transact(({ sql }) =>
+    sql.run('UPDATE registerState SET notBackedUpSince = NULL'),
+  );
   await shop.register.close();
 }
 

@@ -37,6 +37,7 @@ export function browserUser(page) {
     pickFile,
     button: (name) => control('button', name),
     choose: (name) => control('radio', name).tap(),
+    tick: (name) => control('checkbox', name).tap(),
     open: (words) => text(words).first().tap(),
     type: (label, value) => input(label).fill(value),
     pickDate: (label, day) => input(label).fill(day),
@@ -83,7 +84,7 @@ export function browserUser(page) {
     /** Picks a backup, waits for its check, and confirms. */
     async restore(file, wait = { timeout: 60_000 }) {
       await pickFile('Restore', file);
-      await control('button', 'Cancel').waitFor(wait);
+      await text('Restore this data?').waitFor(wait);
       await tap('Restore');
     },
     async backUp() {

@@ -1,20 +1,10 @@
 const assert = require('node:assert/strict');
 const { createHash } = require('node:crypto');
 const { PHOTO_FOLDER } = require('../../src/rules/photos');
+const { listTables } = require('../../src/services/database/migrations');
 const { readFile } = require('../../src/services/device/files');
 const { listPhotosInUse } = require('../../src/services/register/photos');
 const { listEvents } = require('../../src/services/register/timeline');
-
-const RECORDS = [
-  'shop',
-  'customer',
-  'garmentType',
-  'measurementSet',
-  'orders',
-  'orderEvent',
-  'supportMessage',
-  'tally',
-];
 
 /** Where an order stands, going by its timeline alone. */
 function replay(events) {
@@ -55,7 +45,10 @@ async function auditRegister(sql) {
 /** Every record and a hash of every photo, for comparing two registers. */
 async function dumpRegister(sql) {
   const dump = { photos: {}, ...(await sql.first('SELECT lastOrderNo FROM registerState')) };
-  for (const table of RECORDS) dump[table] = await sql.all(`SELECT * FROM ${table} ORDER BY 1`);
+  for (const table of await listTables(sql)) {
+    if (!['draft', 'registerState'].includes(table))
+      dump[table] = await sql.all(`SELECT * FROM ${table} ORDER BY 1, rowid`);
+  }
   for (const name of (await listPhotosInUse(sql)).sort()) {
     const bytes = await readFile(PHOTO_FOLDER, name);
     dump.photos[name] = bytes && createHash('sha256').update(bytes).digest('hex');

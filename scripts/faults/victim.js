@@ -3,15 +3,16 @@ require('../node/loadApp');
 const fs = require('node:fs');
 const { checkBackup } = require('../../src/services/backup/checkBackup');
 const { restoreBackup } = require('../../src/services/backup/restore');
-const { openRegister } = require('../../src/services/database/openRegister');
 const { addCustomer, deleteCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
-const { editOrder, bookOrder } = require('../../src/services/register/orders');
+const { bookOrder, editOrder } = require('../../src/services/register/orders');
 const { moveOrder, receivePayment } = require('../../src/services/register/orderStatus');
 const { getShop } = require('../../src/services/register/shop');
+const { openRegister } = require('../../src/services/upgrade');
 const { phoneStorage } = require('../node/phoneStorage');
 const { madeUpCustomer, madeUpMeasurements } = require('../sampleShop/people');
 const { seededRandom } = require('../sampleShop/random');
+const { WITH_REBUILD } = require('./rebuildMigration');
 
 const report = (step) => fs.writeSync(1, `${JSON.stringify(step)}\n`);
 
@@ -67,8 +68,16 @@ async function swapShops(register, backups) {
   }
 }
 
-const { root, seed, backups } = JSON.parse(process.argv[2]);
+const JOBS = {
+  writes: async ({ seed }) => serveCustomers(await openRegister(), seededRandom(seed)),
+  restores: async ({ backups }) => swapShops(await openRegister(), backups),
+  async migration() {
+    await openRegister({ migrations: WITH_REBUILD, onProgress: (done) => report({ done }) });
+    report({ isMigrated: true });
+    setInterval(() => {}, 1000);
+  },
+};
+
+const { root, job, ...settings } = JSON.parse(process.argv[2]);
 phoneStorage.use(root);
-openRegister().then((register) =>
-  backups ? swapShops(register, backups) : serveCustomers(register, seededRandom(seed)),
-);
+JOBS[job](settings);

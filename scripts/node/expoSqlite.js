@@ -48,7 +48,12 @@ async function openDatabaseAsync(name, options, directory) {
 
 async function backupDatabaseAsync({ sourceDatabase, destDatabase }) {
   sqliteProbe.onStatement?.('-- copy the whole database', {}, destDatabase.database);
-  await sourceDatabase.database.backup(destDatabase.database.name);
+  // In one step, as expo-sqlite does it.
+  await sourceDatabase.database.backup(destDatabase.database.name, { progress: () => 2 ** 31 - 1 });
 }
 
 module.exports = { backupDatabaseAsync, openDatabaseAsync, sqliteProbe };
+
+Object.defineProperty(module.exports, 'defaultDatabaseDirectory', {
+  get: () => phoneStorage.path('documents'),
+});

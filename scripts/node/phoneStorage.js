@@ -7,7 +7,7 @@ const phoneStorage = {
   root: null,
   /** Points the stand-ins at `root`, or at a new empty folder. */
   use(root = fs.mkdtempSync(path.join(os.tmpdir(), 'tailor-'))) {
-    for (const folder of ['documents', 'cache'])
+    for (const folder of ['documents', 'cache', 'outside/card'])
       fs.mkdirSync(path.join(root, folder), { recursive: true });
     this.root = root;
     return root;

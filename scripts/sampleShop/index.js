@@ -3,15 +3,16 @@ const path = require('node:path');
 const { GARMENT_PRESETS } = require('../../src/constants/garments');
 const { PHOTO_FOLDER } = require('../../src/rules/photos');
 const { makeBackup } = require('../../src/services/backup/backUp');
-const { openRegister } = require('../../src/services/database/openRegister');
 const { writeFile } = require('../../src/services/device/files');
 const { addCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
 const { bookOrder, editOrder } = require('../../src/services/register/orders');
 const { moveOrder } = require('../../src/services/register/orderStatus');
 const { saveShop } = require('../../src/services/register/shop');
+const { openRegister } = require('../../src/services/upgrade');
 const { dayOf } = require('../../src/utils/days');
 const { phoneStorage } = require('../node/phoneStorage');
+const { pathOf } = require('../node/restoreFrom');
 const { madeUpCustomer, madeUpMeasurements } = require('./people');
 const { seededRandom } = require('./random');
 
@@ -115,8 +116,7 @@ async function writeBackupOf({ out, ...registerOptions }, fill) {
   try {
     await register.hold((sql) => sql.exec('PRAGMA cache_size = -500000'));
     await fill(register);
-    const { folder, name } = await makeBackup(register);
-    fs.copyFileSync(phoneStorage.path('documents', folder, name), out);
+    fs.copyFileSync(pathOf((await makeBackup(register)).place), out);
   } finally {
     await register.close();
     fs.rmSync(root, { recursive: true });

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../constants/theme';
 import { directionProps } from '../services/device/direction';
+import { noteActivity } from '../utils/idle';
 import TapShield from './TapShield';
 
 export default function AppFrame({ children }) {
   const { i18n } = useTranslation();
   return (
-    <View role="main" {...directionProps(i18n.dir(), styles.frame)}>
+    <View role="main" onTouchStart={noteActivity} {...directionProps(i18n.dir(), styles.frame)}>
       <StatusBar style="light" />
       {children}
       <TapShield />

@@ -7,7 +7,7 @@ import Prompt from './Prompt';
 import QuietButton from './QuietButton';
 
 /** Delete, behind a question that says what goes and names any money still `owed`. */
-export default function DeleteButton({ name, consequence, owed, onDelete }) {
+export default function DeleteButton({ name, title, consequence, owed, onDelete }) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
 
@@ -26,7 +26,7 @@ export default function DeleteButton({ name, consequence, owed, onDelete }) {
       />
       {isAsking && (
         <Prompt
-          title={t('common.deleteQuestion', { name })}
+          title={title ?? t('common.deleteQuestion', { name })}
           text={consequence}
           confirm={{ label: t('common.delete'), danger: true, onPress: confirm }}
           onCancel={() => setAsking(false)}

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LANGUAGES } from '../constants/languages';
 import { palette, space } from '../constants/theme';
-import { LANGUAGES } from '../rules/records';
 import AppText from './AppText';
 import MainButton from './MainButton';
 import QuietButton from './QuietButton';
 
 /** In both languages, since the shop's choice may be in the database that would not open. */
-export default function FailureScreen({ code, onRetry, onBack }) {
+export default function FailureScreen({ code, onRetry, onBack, children }) {
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const inBoth = (key) => LANGUAGES.map((lng) => t(key, { lng }));
   return (
-    <ScrollView role="alert" style={styles.screen} contentContainerStyle={styles.content}>
+    <ScrollView
+      style={[styles.screen, { marginTop: insets.top, marginBottom: insets.bottom }]}
+      contentContainerStyle={styles.content}
+    >
       {inBoth(`problems.${code}`).map((sentence) => (
-        <AppText key={sentence} variant="heading" centered>
+        <AppText key={sentence} role="alert" variant="heading" centered>
           {sentence}
         </AppText>
       ))}
@@ -22,11 +27,12 @@ export default function FailureScreen({ code, onRetry, onBack }) {
       </AppText>
       <MainButton icon="refresh" label={inBoth('common.retry').join(' · ')} onPress={onRetry} />
       {onBack && <QuietButton label={t('common.back')} onPress={onBack} />}
+      {children}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.page },
-  content: { flexGrow: 1, justifyContent: 'center', gap: space.lg, padding: space.lg },
+  content: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.md },
 });

@@ -1,9 +1,11 @@
-import { DefaultTheme, PaperProvider } from 'react-native-paper';
+import { DefaultTheme, ThemeProvider } from 'react-native-paper';
 import { palette } from '../constants/theme';
 
 // DefaultTheme is MD3LightTheme, whose own name would pull all of Paper into the bundle.
 const theme = {
   ...DefaultTheme,
+  // Paper's own fades and floats are off for everyone: a dialog should be there at once.
+  animation: { scale: 0 },
   colors: {
     ...DefaultTheme.colors,
     primary: palette.brand,
@@ -18,5 +20,5 @@ const theme = {
 };
 
 export default function PaperTheme({ children }) {
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }

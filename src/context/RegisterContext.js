@@ -2,10 +2,10 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { reloadApp } from '../services/device/system';
+import { isPickOpen } from '../services/device/camera';
 import { noteFailure } from '../services/errorLog';
 import { switchLanguage } from '../services/language';
-import { startUp } from '../services/startUp';
+import { restartApp, sharedRegister, startUp } from '../services/startUp';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -22,40 +22,48 @@ const QUERY_DEFAULTS = {
   refetchOnWindowFocus: false,
 };
 
-export default function RegisterProvider({ children, Failure }) {
+/** `Failure` and `Upgrading` are the screens that stand in for the app until it can start. */
+export default function RegisterProvider({ children, Failure, Upgrading }) {
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
   );
-  const [loaded, setLoaded] = useState(null);
-  const [problem, setProblem] = useState(null);
+  const [register] = useState(sharedRegister);
+  const [{ loaded, problem, progress }, setState] = useState({});
 
   useEffect(() => {
-    const starting = startUp(Ionicons.font);
-    starting
-      .then(setLoaded, (error) => setProblem(noteFailure(error, 'cannotOpen')))
+    // Android destroyed the screen behind the camera, and its picker stays jammed until a reload.
+    if (isPickOpen()) {
+      restartApp();
+      return;
+    }
+    function onProgress(done) {
+      SplashScreen.hide();
+      setState({ progress: done });
+    }
+    startUp(register, { iconFont: Ionicons.font, onProgress })
+      .then(
+        (result) => setState({ loaded: result }),
+        (error) => setState({ problem: noteFailure(error, 'cannotOpen') }),
+      )
       .finally(SplashScreen.hide);
-    return () => {
-      starting.then(({ register }) => register.close()).catch(() => {});
-    };
-  }, []);
+  }, [register]);
 
   const value = useMemo(() => {
-    if (!loaded) return null;
-    // Reloading with the database open can break it on Android.
-    const restart = () => loaded.register.close().finally(reloadApp);
     function adoptShop(shop) {
       const needsRestart = switchLanguage(shop.language);
-      if (needsRestart && shop.language !== loaded.shop?.language) restart();
-      else setLoaded({ ...loaded, shop });
+      if (!loaded || (needsRestart && shop.language !== loaded.shop?.language)) restartApp();
+      else setState({ loaded: { ...loaded, shop } });
     }
-    return { ...loaded, restart, adoptShop };
-  }, [loaded]);
+    return { ...loaded, register, adoptShop };
+  }, [loaded, register]);
 
-  if (problem) return <Failure code={problem.code} onRetry={reloadApp} />;
-  if (!value) return null;
   return (
     <RegisterContext value={value}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+      <QueryClientProvider client={queryClient}>
+        {problem && <Failure code={problem.code} onRetry={restartApp} />}
+        {progress !== undefined && <Upgrading progress={progress} />}
+        {loaded && children}
+      </QueryClientProvider>
     </RegisterContext>
   );
 }

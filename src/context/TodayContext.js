@@ -1,15 +1,14 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { watchTimeZone } from '../services/device/system';
+import { restartApp } from '../services/startUp';
 import { dayOf } from '../utils/days';
-import { useRegister } from './RegisterContext';
 
 const TodayContext = createContext(null);
 
 export const useToday = () => useContext(TodayContext);
 
 export default function TodayProvider({ children }) {
-  const { restart } = useRegister();
   const [today, setToday] = useState(() => dayOf(Date.now()));
   const [zone] = useState(watchTimeZone);
 
@@ -19,13 +18,13 @@ export default function TodayProvider({ children }) {
     const timer = setInterval(look, 1000);
     // The zone costs a native call, and changes in the phone's settings or on a journey.
     const subscription = AppState.addEventListener('change', (state) =>
-      state === 'active' && zone.isStale() ? restart() : look(),
+      state === 'active' && zone.isStale() ? restartApp() : look(),
     );
     return () => {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [restart, zone]);
+  }, [zone]);
 
   return <TodayContext value={today}>{children}</TodayContext>;
 }

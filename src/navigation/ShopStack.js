@@ -25,6 +25,7 @@ const SHOP_SCREENS = {
   Settings: () => require('../screens/settings/SettingsScreen').default,
   ShopProfile: () => require('../screens/settings/ShopFormScreen').default,
   GarmentTypes: () => require('../screens/settings/GarmentTypesScreen').default,
+  EarlierData: () => require('../screens/settings/EarlierDataScreen').default,
   Contact: () => require('../screens/settings/ContactScreen').default,
 };
 

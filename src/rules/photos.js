@@ -10,3 +10,9 @@ export const parsePhotoName = optional((name) => {
   if (!isPhotoName(name)) throw new Problem('photoFailed');
   return name;
 });
+
+/** A JPEG closes with FF D9, which a file that was cut short lacks. */
+export function isWholePhoto(bytes) {
+  const tail = bytes?.subarray(-64) ?? [];
+  return tail.some((byte, index) => byte === 0xff && tail[index + 1] === 0xd9);
+}

@@ -1,10 +1,9 @@
+import { LANGUAGES } from '../constants/languages';
 import { UNITS } from './measurements';
 import { parsePhone } from './phones';
 import { parsePhotoName } from './photos';
 import { parseFields } from './problems';
 import { oneOf, optional, parseMessage, parseName, parseNotes } from './text';
-
-export const LANGUAGES = ['en', 'ur'];
 
 export const parseShop = (typed) =>
   parseFields(

@@ -38,5 +38,5 @@ export function noteFailure(error, code) {
 export const recentErrors = () => recent.join('\n');
 
 export async function loadErrorLog() {
-  recent = (await readJson(...FILE)) ?? [];
+  recent = [...new Set([...((await readJson(...FILE)) ?? []), ...recent])].slice(-KEPT_ERRORS);
 }

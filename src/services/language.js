@@ -17,9 +17,13 @@ i18n.init({
   interpolation: { escape: (value) => isolateIn(i18n.language, value) },
 });
 
+export function switchWords(language) {
+  if (i18n.language !== language) i18n.changeLanguage(language);
+}
+
 /** Returns whether the app must restart to finish changing direction. */
 export function switchLanguage(language) {
   const needsRestart = applyDirection(language, isRightToLeft(language));
-  if (i18n.language !== language) i18n.changeLanguage(language);
+  switchWords(language);
   return needsRestart;
 }

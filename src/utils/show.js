@@ -57,3 +57,10 @@ export const showOrderName = (t, { orderNo, customerName }) =>
 
 export const showProblem = (t, problem) =>
   problem && t(`problems.${problem.code}`, problem.details);
+
+/** The lines that tell one copy of a register from another. */
+export const showCopyFacts = (t, { workedAt, createdAt, customers, orders }) => [
+  showMoment(t, workedAt ?? createdAt),
+  t('backup.customers', { number: showCount(customers) }),
+  t('backup.orders', { number: showCount(orders) }),
+];

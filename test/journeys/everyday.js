@@ -195,6 +195,7 @@ export const everydayJourneys = {
     const steps = await shopWithOrder(user);
     await user.tap('Settings');
     const file = await user.backUp();
+    await user.tap('Yes, it is sent');
     await steps.back();
     await steps.addCustomer('Sana Iqbal', '03211234567');
     await steps.back();
@@ -203,14 +204,21 @@ export const everydayJourneys = {
     await user.see('That file is not a backup from this app.');
     await user.tap('Close');
     await user.pickFile('Restore', file);
-    await user.see(/^Backed up .*\sCustomers: 1\sOrders: 1\sPhotos: 0$/);
+    await user.see('This backup is older than your latest work.');
+    await user.seeLabel(/^On this phone, Madina Tailors, .*Customers: 2, Orders: 1$/);
+    await user.seeLabel(/^In the backup, Madina Tailors, .*Customers: 1, Orders: 1$/);
     await user.tap('Restore');
     await user.see('The backup is restored');
     await steps.back();
     await steps.seeCounts(1, 1, 0);
     await user.tap('Settings');
-    await user.tap('Bring back replaced data');
+    await user.pickFile('Restore', 'test/fixtures/version1-plain/backup.db');
+    await user.see('This backup is of another shop.');
+    await user.tap('Cancel');
+    await user.tap('Bring back earlier data');
     await user.see(/Customers: 2/);
+    await user.tap('Before a restore');
+    await user.see('Restore this data?');
     await user.tap('Restore');
     await user.see('The backup is restored');
     await user.restart();
@@ -221,6 +229,7 @@ export const everydayJourneys = {
     await user.start();
     await user.pickFile('Restore', 'test/fixtures/version1-plain/backup.db');
     await user.see('Sample Tailors (made up)');
+    await user.see('Restore this data?');
     await user.tap('Restore');
     await stepsFor(user).seeCounts(3, 2, 4);
   },

@@ -1,5 +1,6 @@
 // What the mocked modules answer on a working phone.
 import { Asset } from 'expo-asset';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { getCalendars, getLocales } from 'expo-localization';
@@ -10,6 +11,7 @@ import fs from 'node:fs';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { AppState, I18nManager, Linking } from 'react-native';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
+import { JPEG_END } from '../support/shop';
 
 export function cacheFile(contents) {
   const file = phoneStorage.path('cache', randomUUID());
@@ -19,27 +21,32 @@ export function cacheFile(contents) {
 
 export const contentsOf = (uri) => fs.readFileSync(fileURLToPath(uri), 'utf8');
 
-/** A picture here is a file that holds its size. The picker reports 0, as real ones may. */
-export const pickedPhoto = (size) => ({
-  assets: [{ uri: cacheFile(JSON.stringify(size)), width: 0, height: 0 }],
-});
+/** A picture here is a file that holds its size, and ends as a JPEG does. */
+const picture = (facts) => Buffer.concat([Buffer.from(JSON.stringify(facts)), JPEG_END]);
 
-function manipulate(uri) {
-  let size = JSON.parse(contentsOf(uri));
-  return {
-    resize({ width, height }) {
-      size = {
-        width: width ?? (size.width * height) / size.height,
-        height: height ?? (size.height * width) / size.width,
-      };
-    },
-    renderAsync: async () => ({
-      ...size,
-      release() {},
-      saveAsync: async ({ format }) => ({ uri: cacheFile(JSON.stringify({ ...size, format })) }),
-    }),
-    release() {},
-  };
+export const factsOf = (uri) => JSON.parse(contentsOf(uri).slice(0, -JPEG_END.length));
+
+/** Leaves a photo where the camera writes it. The picker reports a size of 0, as real ones may. */
+export function pickedPhoto(size) {
+  fs.mkdirSync(phoneStorage.path('cache', 'ImagePicker'), { recursive: true });
+  const file = phoneStorage.path('cache', 'ImagePicker', randomUUID());
+  fs.writeFileSync(file, picture(size));
+  return { assets: [{ uri: pathToFileURL(file).href, width: 0, height: 0 }] };
+}
+
+/** Glide's centerInside: it fits the picture in the box, and never enlarges. */
+async function loadImage({ uri }, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
+  const { width, height } = factsOf(uri);
+  const scale = Math.min(1, maxWidth / width, maxHeight / height);
+  return { width: width * scale, height: height * scale, release() {} };
+}
+
+function manipulate(source) {
+  const { width, height } = typeof source === 'string' ? factsOf(source) : source;
+  // An address is decoded whole, at four bytes a pixel, and Android refuses a bitmap over 100 MB.
+  if (width * height * 4 > 100e6) throw new Error('OutOfMemoryError');
+  const saveAsync = async ({ format }) => ({ uri: cacheFile(picture({ width, height, format })) });
+  return { renderAsync: async () => ({ width, height, saveAsync, release() {} }), release() {} };
 }
 
 /** Tells the app that it has come to the front, or gone behind another. */
@@ -71,9 +78,9 @@ export function resetDevice() {
   });
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockImplementation(async () =>
-    pickedPhoto({ width: 4000, height: 3000 }),
+    pickedPhoto({ width: 8160, height: 6120 }),
   );
-  ImagePicker.getPendingResultAsync.mockResolvedValue(null);
+  Image.loadAsync.mockImplementation(loadImage);
   ImageManipulator.manipulate.mockImplementation(manipulate);
   printToFileAsync.mockImplementation(async ({ html }) => ({ uri: cacheFile(html) }));
   shareAsync.mockResolvedValue();

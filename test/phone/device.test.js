@@ -67,19 +67,37 @@ describe('photos', () => {
     await user.seeButton('Add measurements');
   });
 
-  test('being killed behind the camera keeps the text and the photo', async () => {
-    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+  test.each([
+    ['the app is killed', user.restart, 0],
+    ['only its screen is destroyed', user.remount, 1],
+  ])('the text and the photo come back when %s behind the camera', async (name, end, reloads) => {
+    pickedPhoto({ width: 10, height: 10 });
+    ImagePicker.launchCameraAsync.mockImplementation(() => {
+      pickedPhoto({ width: 1500, height: 3000 });
+      return new Promise(() => {});
+    });
     await user.tap('Take photo');
-    ImagePicker.getPendingResultAsync.mockResolvedValueOnce(
-      pickedPhoto({ width: 1500, height: 3000 }),
-    );
-    await user.restart();
+    await until('the camera', () => ImagePicker.launchCameraAsync.mock.calls);
+    await end();
     await user.seeTyped('Name', 'Ali Raza');
     await user.seePhoto({ width: 512, height: 1024 });
+    expect(reloadAppAsync).toHaveBeenCalledTimes(reloads);
+  });
+
+  test('an old picture in the cache is not taken for the photo that was never made', async () => {
+    pickedPhoto({ width: 10, height: 10 });
+    ImagePicker.launchCameraAsync.mockReturnValue(new Promise(() => {}));
+    await user.tap('Take photo');
+    await user.restart();
+    await steps.save();
+    await user.seeButton('Add measurements');
+    expect(await listFiles('photos')).toEqual([]);
   });
 
   test('the gallery asks no permission, a small photo is not enlarged, and an abandoned one is deleted', async () => {
-    ImagePicker.launchImageLibraryAsync.mockResolvedValue(pickedPhoto({ width: 300, height: 200 }));
+    ImagePicker.launchImageLibraryAsync.mockImplementation(async () =>
+      pickedPhoto({ width: 300, height: 200 }),
+    );
     await user.tap('Choose photo');
     await user.seePhoto({ width: 300, height: 200 });
     expect(ImagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
@@ -133,7 +151,7 @@ describe('Retry recovers, with nothing deleted, from', () => {
   });
 
   test.each([
-    ['a database that will not open', /^PRAGMA/, 'The register could not be opened.'],
+    ['a database that will not open', /PRAGMA journal_mode/, 'The register could not be opened.'],
     ['a failed read', /FROM tally/, 'Could not read the register.'],
   ])('%s', async (name, statement, message) => {
     const mend = failStatements((source) => statement.test(source), 'disk I/O error');

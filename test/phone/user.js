@@ -8,7 +8,9 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Dimensions, I18nManager, Linking, Platform, StyleSheet, View } from 'react-native';
 import App from '../../App';
-import { cacheFile, contentsOf, resetDevice, settleDirection } from './device';
+import { phoneStorage } from '../../scripts/node/phoneStorage';
+import { closeRegister } from '../../src/services/startUp';
+import { cacheFile, contentsOf, factsOf, resetDevice, settleDirection } from './device';
 import { setOnline, startNetwork, stopNetwork } from './network';
 import { controls, isWorded, labelOf, pause, shown, texts, until } from './screen';
 
@@ -32,7 +34,10 @@ beforeEach(async () => {
     if (!/act\(/.test(message)) complain(message, ...rest);
   });
 });
-afterEach(stopNetwork);
+afterEach(async () => {
+  stopNetwork();
+  await closeRegister();
+});
 
 // Nothing is laid out under Jest, so each control is given a place of its own, one under another.
 const places = [];
@@ -97,8 +102,11 @@ export const user = {
   },
   async restart() {
     await pause(400);
+    await closeRegister();
     screen.rerender(freshApp());
   },
+  /** Android builds the screens anew in the same JavaScript, as after a change of font size. */
+  remount: () => screen.rerender(freshApp()),
   async type(label, text) {
     fireEvent.changeText((await until(label, () => inputs(label))).at(-1), text);
   },
@@ -114,7 +122,7 @@ export const user = {
   },
   async seePhoto(size) {
     const [photo] = await until('a photo', () => shown((node) => node.type === 'Image'));
-    expect(JSON.parse(contentsOf(photo.props.source.uri))).toEqual({ ...size, format: 'jpeg' });
+    expect(factsOf(photo.props.source.uri)).toEqual({ ...size, format: 'jpeg' });
   },
   async pickDate(label, day) {
     await tap(label);
@@ -125,7 +133,14 @@ export const user = {
     act(() => picker.onValueChange({}, new Date(`${day}T00:30`)));
   },
   async pickFile(button, file) {
-    getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri: cacheFile(fs.readFileSync(file)) }] });
+    fs.copyFileSync(file, phoneStorage.path('outside', 'picked'));
+    getDocumentAsync.mockImplementationOnce(async ({ copyToCacheDirectory = true }) => ({
+      assets: [
+        {
+          uri: copyToCacheDirectory ? cacheFile(fs.readFileSync(file)) : 'content://outside/picked',
+        },
+      ],
+    }));
     await tap(button);
   },
   /** The text of the PDF that reached the share sheet. */

@@ -2,7 +2,6 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { dumpRegister } from '../../scripts/faults/audit';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
-import { openRegister } from '../../src/services/database/openRegister';
 import { deleteCustomer, editCustomer } from '../../src/services/register/customers';
 import {
   addGarmentType,
@@ -15,6 +14,7 @@ import { deleteOrder, editOrder } from '../../src/services/register/orders';
 import { moveOrder, receivePayment } from '../../src/services/register/orderStatus';
 import { saveShop } from '../../src/services/register/shop';
 import { queueSupportMessage } from '../../src/services/register/supportMessages';
+import { openRegister } from '../../src/services/upgrade';
 import { failEachStatement } from '../support/fullDisk';
 import { openShop, orderForm, storePhoto } from '../support/shop';
 
@@ -64,7 +64,7 @@ test.each(Object.keys(WRITES))(
 test('a database that really is full refuses the write, and works again once there is room', async () => {
   const shop = await openShop();
   const ali = await shop.customer();
-  await shop.register.hold((sql) => sql.exec('PRAGMA max_page_count = 1'));
+  await shop.register.hold((sql) => sql.exec('VACUUM; PRAGMA max_page_count = 1'));
   const longOrder = () => shop.order(ali, { notes: '🧵'.repeat(2000) });
   await expect(longOrder()).rejects.toMatchObject({ code: 'SQLITE_FULL' });
   await shop.register.hold((sql) => sql.exec('PRAGMA max_page_count = 9999'));
@@ -101,11 +101,13 @@ describe('a database that cannot be opened is left exactly as it was', () => {
   });
 });
 
-test('SIGKILL during writes and restores loses nothing', () => {
+test('SIGKILL during writes, restores and migrations loses nothing', () => {
   const output = execFileSync(
     process.execPath,
     ['scripts/killTest.js', '--rounds', '5', '--seed', '1'],
     { encoding: 'utf8' },
   );
-  expect(output).toMatch(/5 kills during writes.*\n5 kills during restores/);
+  expect(output).toMatch(
+    /5 kills during writes.*\n5 kills during restores.*\n5 kills during migrations/,
+  );
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { corners, faces, palette } from '../../constants/theme';
 import { directionProps } from '../../services/device/direction';
+import { noteActivity } from '../../utils/idle';
 import { hasUrdu, isRightToLeft } from '../../utils/script';
 
 const KINDS = {
@@ -28,6 +29,7 @@ export default function TextBox({ label, kind = 'name', value, onChange, ...prop
         autoComplete="off"
         value={value}
         onChangeText={onChange}
+        onKeyPress={noteActivity}
         placeholderTextColor={palette.muted}
         outlineStyle={styles.outline}
         style={[

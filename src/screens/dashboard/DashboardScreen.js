@@ -4,8 +4,10 @@ import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
 import PaymentPrompt from '../../components/orders/PaymentPrompt';
 import { useToday } from '../../context/TodayContext';
+import { useBackupFolder } from '../../context/UpkeepContext';
 import { useLookup } from '../../hooks/useLookup';
 import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
+import { needsBackup } from '../../rules/reminder';
 import { getDashboard } from '../../services/register/dashboard';
 import { SHORT_LIMITS } from './sections';
 import ShopBand from './ShopBand';
@@ -14,6 +16,7 @@ import WorkList from './WorkList';
 
 export default function DashboardScreen() {
   const today = useToday();
+  const { folder } = useBackupFolder();
   const [limits, setLimits] = useState(SHORT_LIMITS);
   const lookup = useLookup(getDashboard, { today, limits });
   const { isHolding, moved, toggle } = useStatusMoves();
@@ -21,7 +24,7 @@ export default function DashboardScreen() {
   const [delivering, setDelivering] = useState(null);
   return (
     <View style={layout.fill}>
-      <ShopBand />
+      <ShopBand needsBackup={Boolean(lookup.data) && needsBackup(lookup.data, folder)} />
       <View style={layout.fill}>
         <Loaded lookup={lookup}>
           {(dashboard) => (

@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import { GUTTER, layout } from '../../components/layout';
-import { palette, space } from '../../constants/theme';
+import Touch from '../../components/Touch';
+import { corners, palette, space, tones } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
 import { useToday } from '../../context/TodayContext';
 import { showLongDay } from '../../utils/show';
 
 const LONG_NAME = 24;
 
-function ShopBand() {
+function ShopBand({ needsBackup }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shop } = useRegister();
@@ -34,6 +36,18 @@ function ShopBand() {
           {showLongDay(t, today)}
         </AppText>
       </View>
+      {needsBackup && (
+        <Touch
+          label={t('backup.reminder')}
+          onPress={() => navigation.navigate('Settings')}
+          style={styles.reminder}
+        >
+          <Icon name="warning-outline" size={18} color={tones.pending.ink} />
+          <AppText variant="badge" color={tones.pending.ink} centered maxFontSizeMultiplier={1.1}>
+            {t('backup.reminderShort')}
+          </AppText>
+        </Touch>
+      )}
       <IconTile
         onBand
         icon="settings-outline"
@@ -52,5 +66,12 @@ const styles = StyleSheet.create({
     paddingStart: space.md,
     paddingEnd: GUTTER,
     paddingBottom: space.sm,
+  },
+  reminder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: corners.tile,
+    backgroundColor: tones.pending.ground,
   },
 });

@@ -3,7 +3,6 @@ import { memo, useCallback, useMemo, useRef } from 'react';
 import OrderRow from '../../components/orders/OrderRow';
 import PagedList from '../../components/PagedList';
 import { mayAnimate } from '../../services/device/feedback';
-import BackupReminder from './BackupReminder';
 import CountCards from './CountCards';
 import DayState from './DayState';
 import ListHeading from './ListHeading';
@@ -72,8 +71,7 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
         );
       case 'week':
         return <WeekBars week={dashboard.week} />;
-      case 'backup':
-        return <BackupReminder />;
+
       default:
         return <DayState state={type} />;
     }

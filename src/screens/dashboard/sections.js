@@ -1,11 +1,7 @@
-import { dayOf, daysBetween } from '../../utils/days';
-
 /** Each list starts short, so that a long one does not bury the next. */
 export const SHORT_LIMITS = { dueToday: 5, overdue: 5, ready: 5 };
 
 export const MORE_AT_A_TIME = 100;
-
-const BACKUP_REMINDER_DAYS = 7;
 
 const item = (type, section = '', extra = {}) => ({
   id: `${type} ${section}`,
@@ -39,10 +35,5 @@ function workItems(dashboard) {
 }
 
 /** The Dashboard from top to bottom, as the items of one virtualized list. */
-export function dashboardItems(dashboard) {
-  const { notBackedUpSince, today } = dashboard;
-  const needsBackup =
-    notBackedUpSince !== null &&
-    daysBetween(dayOf(notBackedUpSince), today) >= BACKUP_REMINDER_DAYS;
-  return [item('counts'), ...workItems(dashboard), needsBackup && item('backup')].filter(Boolean);
-}
+export const dashboardItems = (dashboard) =>
+  [item('counts'), ...workItems(dashboard)].filter(Boolean);

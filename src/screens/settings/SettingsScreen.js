@@ -1,20 +1,20 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ChoiceField from '../../components/form/ChoiceField';
 import UnitField from '../../components/form/UnitField';
 import { layout } from '../../components/layout';
 import Page from '../../components/Page';
+import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { palette } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWrite } from '../../hooks/useWrite';
 import { saveShop } from '../../services/register/shop';
 import BackupRows from './BackupRows';
-import { LANGUAGE_OPTIONS } from './choices';
-import SettingsRow from './SettingsRow';
 
 const LINKS = [
   { screen: 'ShopProfile', icon: 'storefront-outline', label: 'settings.shopProfile' },
@@ -46,7 +46,7 @@ export default function SettingsScreen({ navigation }) {
         <BackupRows />
         <Card>
           {LINKS.map(({ screen, icon, label }) => (
-            <SettingsRow
+            <ActionRow
               key={screen}
               icon={icon}
               label={t(label)}

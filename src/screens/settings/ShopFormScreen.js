@@ -1,18 +1,19 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
+import EarlierCopies from '../../components/backup/EarlierCopies';
+import RestorePrompt from '../../components/backup/RestorePrompt';
 import ChoiceField from '../../components/form/ChoiceField';
 import FormPage from '../../components/form/FormPage';
 import TextField from '../../components/form/TextField';
 import QuietButton from '../../components/QuietButton';
+import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { palette } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
 import { useForm } from '../../hooks/useForm';
+import { useRestore } from '../../hooks/useRestore';
 import { deviceLanguage, switchLanguage } from '../../services/language';
 import { saveShop } from '../../services/register/shop';
-import { LANGUAGE_OPTIONS } from './choices';
-import RestorePrompt from './RestorePrompt';
-import { useRestore } from './useRestore';
 
 /** Both the first-run screen and the Shop profile. */
 export default function ShopFormScreen({ navigation }) {
@@ -66,6 +67,7 @@ export default function ShopFormScreen({ navigation }) {
             label={t('backup.restore')}
             onPress={restore.pick}
           />
+          <EarlierCopies restore={restore} />
           <RestorePrompt restore={restore} />
         </>
       )}

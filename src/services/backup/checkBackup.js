@@ -1,82 +1,67 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import { isPhotoName } from '../../rules/photos';
-import { asProblem, Problem } from '../../rules/problems';
-import { connect } from '../database/connection';
-import { migrate } from '../database/migrations';
-import { openDatabaseCopy } from '../device/databaseFiles';
+import { Problem } from '../../rules/problems';
+import { during, paced } from '../../utils/pacing';
+import { bringUpToDate } from '../database/bringUpToDate';
+import { openScratch, scratchFile } from '../database/scratch';
+import { freeSpace, openReader, steadySource } from '../device/files';
 import { listPhotosInUse } from '../register/photos';
-import { emptyFolder, INCOMING_FOLDER } from './folders';
-import { BACKUP_TABLES, checkHeader, photoChecksum, recordsChecksum } from './format';
+import { areRecordsWhole, isDamage } from './checkRecords';
+import { checkHeader } from './header';
+import { layoutOf } from './layouts';
+import { checkPart, streamPart } from './parts';
+import { summaryOf } from './summary';
 
-async function schemaOf(sql) {
-  const entries = await sql.all('SELECT name, sql FROM sqlite_master ORDER BY name');
-  return entries.map((entry) => `${entry.name} ${entry.sql}`.replace(/\s+/g, ' ')).join('\n');
+function damagedUnless(isWhole) {
+  if (!isWhole) throw new Problem('backupDamaged');
 }
 
-async function expectedSchema(version) {
-  const blank = connect(() => openDatabaseAsync(':memory:', { useNewConnection: true }));
-  try {
-    await migrate(blank, 0, version);
-    await blank.hold((sql) => sql.exec(BACKUP_TABLES));
-    return await blank.query(schemaOf);
-  } finally {
-    await blank.close();
+/** Reads each photo of a backup against its checksum, and hands it to `visit(name, bytes)`. */
+export async function forEachPhoto(backup, onProgress, visit = () => {}) {
+  for (const [index, photo] of backup.photos.entries()) {
+    const bytes = isPhotoName(photo.name) && (await backup.layout.readPhoto(backup, photo));
+    damagedUnless(bytes);
+    await visit(photo.name, bytes);
+    await onProgress(index / backup.photos.length);
   }
 }
 
-function damagedUnless(isSound) {
-  if (!isSound) throw new Problem('backupDamaged');
-}
-
-export async function forEachPhoto(sql, onProgress, visit) {
-  const photos = await sql.all('SELECT name FROM backupPhoto');
-  for (const [index, { name }] of photos.entries()) {
-    await visit(await sql.first('SELECT * FROM backupPhoto WHERE name = $name', { name }));
-    onProgress((index + 1) / photos.length);
-  }
-}
-
-async function checkContents(sql, schema, onProgress) {
-  // First, so that no trigger or view from a stranger's file ever runs.
-  const found = await schemaOf(sql);
-  if (!/backup(Info|Photo)/.test(found)) throw new Problem('notBackup');
-  damagedUnless(found === schema);
-  damagedUnless((await sql.first('PRAGMA integrity_check(1)')).integrity_check === 'ok');
-  damagedUnless((await sql.first('PRAGMA foreign_key_check')) === null);
-  const info = await sql.first('SELECT * FROM backupInfo');
-  damagedUnless(info.checksum === (await recordsChecksum(sql)));
-  damagedUnless((await listPhotosInUse(sql)).every(isPhotoName));
-  await forEachPhoto(sql, onProgress, async ({ name, checksum, bytes }) => {
-    damagedUnless(isPhotoName(name) && checksum === (await photoChecksum(bytes)));
-  });
-  const summary = await sql.first(
-    `SELECT name AS shopName, (SELECT count(*) FROM customer) AS customers,
-       (SELECT count(*) FROM orders) AS orders, (SELECT count(*) FROM backupPhoto) AS photos FROM shop`,
-  );
-  damagedUnless(summary);
-  return { ...summary, createdAt: info.createdAt };
+async function checkContents({ reader, copy, layout }, { version, recordBytes }, onProgress) {
+  damagedUnless(await areRecordsWhole(copy, version, during(onProgress, 0.1, 0.5)));
+  damagedUnless(await copy.query(layout.isSealed));
+  const photos = await copy.query((sql) => layout.listPhotos(sql, recordBytes));
+  await forEachPhoto({ reader, copy, layout, photos }, during(onProgress, 0.5, 0.9));
+  await bringUpToDate(copy, { onProgress: during(onProgress, 0.9, 1) });
+  const { createdAt } = await copy.query((sql) => sql.first('SELECT createdAt FROM backupInfo'));
+  const summary = { ...(await copy.query(summaryOf)), createdAt };
+  return { photos, summary, photoNames: await copy.query(listPhotosInUse) };
 }
 
 /**
- * Checks the whole of a backup, on a copy. Resolves to its `summary` and the open `copy`, which the
- * caller hands to `restoreBackup` or not, and then closes with `close`.
+ * Checks the whole of a backup, and brings a copy of its records up to date. The caller hands the
+ * result to `restoreBackup` or not, and then calls its `close`. `onProgress` may throw to cancel.
  */
-export async function checkBackup(uri, onProgress = () => {}) {
-  const version = await checkHeader(uri);
-  const schema = await expectedSchema(version);
-  await emptyFolder(INCOMING_FOLDER);
-  const handle = await openDatabaseCopy(uri, INCOMING_FOLDER, 'incoming.db');
-  const copy = connect(() => handle);
-  const close = () =>
-    copy
-      .close()
-      .then(() => emptyFolder(INCOMING_FOLDER))
-      .catch(console.warn);
+export async function checkBackup(source, onProgress) {
+  const progress = paced(onProgress);
+  const header = await checkHeader(source);
+  if (header.size + header.recordBytes > (await freeSpace())) throw new Problem('storageFull');
+  const layout = layoutOf(header.version);
+  const staged = scratchFile();
+  let reader, copy;
+  async function close() {
+    reader?.close();
+    await copy?.discard();
+    await staged.discard().catch(console.warn);
+  }
   try {
-    const summary = await copy.query((sql) => checkContents(sql, schema, onProgress));
-    return { summary, version, copy, close };
+    reader = await openReader(await steadySource(source, staged.place));
+    const records = { offset: 0, size: header.recordBytes };
+    const load = layout.hasParts ? checkPart : streamPart;
+    const fill = (write) => load(reader, records, write, during(progress, 0, 0.1));
+    copy = await openScratch({ size: records.size, fill });
+    const backup = { reader, copy, layout };
+    return { ...backup, ...(await checkContents(backup, header, progress)), close };
   } catch (error) {
     await close();
-    throw asProblem(error, 'backupDamaged');
+    throw isDamage(error) ? new Problem('backupDamaged') : error;
   }
 }

@@ -55,7 +55,7 @@ export function connect(open, { now = () => Date.now(), newId = randomUUID } = {
     /** `task(sql)` only reads. */
     query: (task) => enqueue(async () => task((await linked()).sql)),
     /** `task({ sql, now, newId, afterCommit })` is one transaction, resolved once it is on disk. */
-    write: (task) => enqueue(() => transact(task)),
+    transact: (task) => enqueue(() => transact(task)),
     /** `task(sql, handle)` is work on the whole file, outside any transaction. */
     hold: (task) => enqueue(async () => task((await linked()).sql, link.handle)),
     /** Closes the file and runs `task`. The next use opens it afresh. */

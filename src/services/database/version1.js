@@ -1,4 +1,4 @@
-import { GARMENT_PRESETS } from '../../constants/garments';
+// Released, and so frozen: a backup's schema is compared with what these statements make.
 
 const TABLES = `
 CREATE TABLE shop (
@@ -145,9 +145,18 @@ CREATE TRIGGER eventIsFinal BEFORE UPDATE ON orderEvent BEGIN
 END;
 `;
 
-export async function version1(sql) {
-  await sql.exec(TABLES + INDEXES + TRIGGERS);
-  for (const [sortOrder, { id, en }] of GARMENT_PRESETS.entries()) {
-    await sql.insert('garmentType', { id, name: en, isPreset: 1, sortOrder });
-  }
-}
+const PRESETS = `
+INSERT INTO garmentType (id, name, isPreset, sortOrder) VALUES
+  ('shalwar-kameez', 'Shalwar kameez', 1, 0),
+  ('kurta-pajama', 'Kurta pajama', 1, 1),
+  ('waistcoat-suit', 'Waistcoat suit', 1, 2),
+  ('sherwani', 'Sherwani', 1, 3),
+  ('pant-shirt', 'Pant shirt', 1, 4),
+  ('ladies-suit', 'Ladies'' suit', 1, 5),
+  ('frock', 'Frock', 1, 6),
+  ('maxi', 'Maxi', 1, 7),
+  ('lehenga', 'Lehenga', 1, 8),
+  ('blouse', 'Blouse', 1, 9);
+`;
+
+export const version1 = [TABLES, INDEXES, TRIGGERS, PRESETS];

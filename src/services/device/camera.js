@@ -1,36 +1,22 @@
-import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
-import { PHOTO_FOLDER } from '../../rules/photos';
 import { Problem } from '../../rules/problems';
-import { adoptFile, discardPicked } from './files';
+import { addPhoto } from '../register/photos';
+import { discardPicked } from './files';
+import { clearPickerCache, newestInPickerCache, storeShrunk } from './pictures';
 
 const LONGEST_SIDE = 1024;
 const OPTIONS = { mediaTypes: ['images'] };
 
-async function shrunkJpeg(uri) {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker can report a size of 0, so the rendered image is measured instead.
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > LONGEST_SIDE) {
-    const full = image;
-    context.resize(full.width >= full.height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
-    image = await context.renderAsync();
-    full.release();
-  }
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 });
-  image.release();
-  context.release();
-  return saved.uri;
-}
+let openPicks = 0;
 
-/** Resolves to the new photo's name, or null if the user chose none. */
-async function keepPicked(result) {
-  const picked = result?.assets?.[0];
-  if (!picked) return null;
-  const name = `${randomUUID()}.jpg`;
-  await adoptFile(await shrunkJpeg(picked.uri), PHOTO_FOLDER, name);
-  await discardPicked(picked.uri);
+/** True while the camera or the gallery covers the app. */
+export const isPickOpen = () => openPicks > 0;
+
+/** Resolves to the new photo's name, or null if there is no picture. */
+async function keep(uri) {
+  if (!uri) return null;
+  const name = await addPhoto((place) => storeShrunk(uri, LONGEST_SIDE, place));
+  await discardPicked(uri);
   return name;
 }
 
@@ -39,15 +25,26 @@ function nameRefusal(error) {
   throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new Problem('cameraDenied') : error;
 }
 
+async function pickWith(launch) {
+  clearPickerCache();
+  openPicks += 1;
+  const { assets } = await launch(OPTIONS)
+    .catch(nameRefusal)
+    .finally(() => (openPicks -= 1));
+  return keep(assets?.[0].uri);
+}
+
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new Problem('cameraDenied');
-  return keepPicked(await ImagePicker.launchCameraAsync(OPTIONS).catch(nameRefusal));
+  return pickWith(ImagePicker.launchCameraAsync);
 }
 
 /** The system's photo picker needs no permission. */
-export const choosePhoto = async () =>
-  keepPicked(await ImagePicker.launchImageLibraryAsync(OPTIONS));
+export const choosePhoto = () => pickWith(ImagePicker.launchImageLibraryAsync);
 
-/** The photo that was being taken when Android killed the app, if there was one. */
-export const recoverPhoto = async () => keepPicked(await ImagePicker.getPendingResultAsync());
+/** The photo that was being taken when Android killed the app. A kill leaves only the camera's file. */
+export const recoverPhoto = async () => keep(newestInPickerCache());
+
+/** For when the JavaScript that is waiting for a pick is about to end. */
+export const abandonPicks = () => (openPicks = 0);

@@ -1,19 +1,25 @@
 import { File } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
-import { fileAt, folderAt } from './files';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { fileAt, folderAt, openReader, writeInPieces } from './files';
 
-export const MAX_BACKUP_GB = 8;
+export const MAX_DATABASE_GB = 8;
 
-const open = (folder, name) =>
+export const createDatabase = ([folder, name]) =>
   openDatabaseAsync(name, { useNewConnection: true }, folderAt(folder).uri);
 
-/** A new database, which is a file in app storage once `save` has run and it is closed. */
-export async function createDatabaseFile(folder, name) {
-  return { handle: await open(folder, name), save: async () => {} };
+export async function loadDatabase(place, size, fill) {
+  await writeInPieces(...place, fill);
+  return createDatabase(place);
 }
 
-/** Opens a copy of the file at `uri`, kept as `name`, and leaves the original alone. */
-export async function openDatabaseCopy(uri, folder, name) {
-  await new File(uri).copy(fileAt(folder, name));
-  return open(folder, name);
+export const readDatabase = (place) => openReader(fileAt(...place).uri);
+
+const storedFile = (name) => new File(`file://${defaultDatabaseDirectory}`, name);
+
+/** The bytes as they are, which SQLite may be unable to read. */
+export const copyStoredDatabase = (name, place) => storedFile(name).copy(fileAt(...place));
+
+export async function deleteStoredDatabase(name) {
+  // A journal left behind would be played into the next file of that name.
+  for (const file of [`${name}-journal`, name].map(storedFile)) if (file.exists) file.delete();
 }

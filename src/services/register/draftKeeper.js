@@ -4,7 +4,7 @@ import { deleteDraft, storeDraft } from './drafts';
 export function createDraftKeeper(register, restored) {
   const stored = new Map(restored.map(({ route, typed }) => [route.key, typed]));
   // A draft that cannot be stored must not interrupt typing; Save reports a full disk.
-  const quietly = (task) => register.write(task).catch(console.warn);
+  const quietly = (task) => register.transact(task).catch(() => {});
 
   function discard(key) {
     if (stored.delete(key)) quietly((tx) => deleteDraft(tx, key));

@@ -7,12 +7,12 @@ export async function listDrafts(sql) {
 }
 
 export async function deleteDraft(tx, routeKey) {
-  const draft = await tx.sql.first('SELECT photoUri FROM draft WHERE routeKey = $routeKey', {
+  const [draft] = await tx.sql.all('DELETE FROM draft WHERE routeKey = $routeKey RETURNING typed', {
     routeKey,
   });
   if (!draft) return;
-  await tx.sql.run('DELETE FROM draft WHERE routeKey = $routeKey', { routeKey });
-  releasePhotos(tx, [draft.photoUri]);
+  const { photoUri, lines = [] } = JSON.parse(draft.typed);
+  releasePhotos(tx, [photoUri, ...lines.map((line) => line.photoUri)]);
 }
 
 export async function storeDraft(tx, { route: { key, name, params }, depth, typed }) {
@@ -22,6 +22,5 @@ export async function storeDraft(tx, { route: { key, name, params }, depth, type
     depth,
     route: JSON.stringify({ key, name, params }),
     typed: JSON.stringify(typed),
-    photoUri: typed.photoUri,
   });
 }

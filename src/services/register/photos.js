@@ -1,30 +1,51 @@
+import { randomUUID } from 'expo-crypto';
 import { PHOTO_FOLDER } from '../../rules/photos';
+import { listKeptPhotos } from '../backup/copyShelf';
 import { deleteFile, listFiles } from '../device/files';
 
-const PHOTOS_IN_USE = ['customer', 'orders', 'draft']
-  .map((table) => `SELECT photoUri FROM ${table} WHERE photoUri IS NOT NULL`)
-  .join(' UNION ALL ');
+const PHOTOS_IN_USE = `
+  SELECT photoUri FROM customer WHERE photoUri IS NOT NULL
+  UNION ALL SELECT photoUri FROM orders WHERE photoUri IS NOT NULL
+  UNION ALL SELECT atom FROM draft, json_tree(typed) WHERE key = 'photoUri' AND atom IS NOT NULL`;
+
+// A new photo is on disk a moment before its form's draft names it.
+const takenSinceStart = new Set();
+
+/** Stores a picture under a new name, through `store(place)`, and resolves to that name. */
+export async function addPhoto(store) {
+  const name = `${randomUUID()}.jpg`;
+  takenSinceStart.add(name);
+  await store([PHOTO_FOLDER, name]);
+  return name;
+}
 
 export const listPhotosInUse = async (sql) => [
   ...new Set((await sql.all(PHOTOS_IN_USE)).map((row) => row.photoUri)),
 ];
 
-/** After the commit, deletes each of these photos that no record or draft shows any more. */
-export function releasePhotos(tx, names) {
-  for (const name of names.filter(Boolean)) {
-    tx.afterCommit(async () => {
-      const use = await tx.sql.first(`SELECT 1 FROM (${PHOTOS_IN_USE}) WHERE photoUri = $name`, {
-        name,
-      });
-      if (!use) await deleteFile(PHOTO_FOLDER, name);
-    });
-  }
+async function deleteUnlessKept(names) {
+  if (names.length === 0) return;
+  const kept = new Set(await listKeptPhotos());
+  for (const name of names) if (!kept.has(name)) await deleteFile(PHOTO_FOLDER, name);
 }
 
-/** Deletes every photo that nothing shows. Only safe while no form is open. */
+/** After the commit, deletes each of these photos that no record or draft shows any more. */
+export function releasePhotos({ sql, afterCommit }, names) {
+  afterCommit(async () => {
+    const unused = [];
+    for (const name of names.filter(Boolean)) {
+      const use = await sql.first(`SELECT 1 FROM (${PHOTOS_IN_USE}) WHERE photoUri = $name`, {
+        name,
+      });
+      if (!use) unused.push(name);
+    }
+    await deleteUnlessKept(unused);
+  });
+}
+
+/** Deletes every photo that nothing shows. */
 export async function sweepPhotos(sql) {
   const inUse = new Set(await listPhotosInUse(sql));
-  for (const name of await listFiles(PHOTO_FOLDER)) {
-    if (!inUse.has(name)) await deleteFile(PHOTO_FOLDER, name);
-  }
+  const names = await listFiles(PHOTO_FOLDER);
+  await deleteUnlessKept(names.filter((name) => !inUse.has(name) && !takenSinceStart.has(name)));
 }

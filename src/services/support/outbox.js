@@ -10,7 +10,7 @@ export function createOutbox(register, sender, onChange) {
         const { id } = message;
         const status = await sender.send(message);
         if (status === 'queued') return;
-        await register.write((tx) => setMessageStatus(tx, id, status));
+        await register.transact((tx) => setMessageStatus(tx, id, status));
         onChange();
       }
     });

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import { layout } from '../../components/layout';
-import Touch from '../../components/Touch';
-import { corners, palette } from '../../constants/theme';
+import { corners, palette } from '../constants/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import { layout } from './layout';
+import Touch from './Touch';
 
-export default function SettingsRow({ icon, label, hint, onPress }) {
+export default function ActionRow({ icon, label, hint, onPress }) {
   return (
     <Touch
       label={label}

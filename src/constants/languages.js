@@ -3,3 +3,5 @@ export const LANGUAGE_OPTIONS = [
   { value: 'en', label: 'English' },
   { value: 'ur', label: 'اردو' },
 ];
+
+export const LANGUAGES = LANGUAGE_OPTIONS.map(({ value }) => value);

@@ -1,0 +1,6 @@
+import { migrate } from './migrations';
+
+/** The one path from any released format to today's, for the register and for a backup's copy. */
+export async function bringUpToDate(connection, options) {
+  await migrate(connection, options);
+}
