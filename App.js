@@ -1,5 +1,4 @@
 import { I18nextProvider } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame';
 import CrashBoundary from './src/components/CrashBoundary';
@@ -21,9 +20,7 @@ function Shop() {
       <TodayProvider>
         <OutboxProvider>
           <UpkeepProvider>
-            <Portal.Host>
-              <ShopStack />
-            </Portal.Host>
+            <ShopStack />
             <ToastBar />
           </UpkeepProvider>
         </OutboxProvider>

@@ -96,7 +96,7 @@ test('each page of a PDF is one A4 sheet, with the longest names in both scripts
     Array.from({ length: 200 }, (_, index) => ({
       deliveryDate: TODAY,
       name: names[index % 4],
-      totalPrice: 10_000_000,
+      price: 10_000_000,
     })),
     { language: 'ur' },
   );

@@ -23,7 +23,7 @@ test('the lists, the progress and the week say where the work stands', async ({ 
     ...due(1, '2027-01-02'),
     ...due(1, TODAY, { quantity: 2 }),
     ...due(1, TODAY, { doneOn: '2027-01-04' }),
-    ...due(2, '2027-01-08'),
+    ...due(2, '2027-01-08', { quantity: 2 }),
   ]);
   for (const text of [
     'Wednesday 6 January',
@@ -40,7 +40,7 @@ test('the lists, the progress and the week say where the work stands', async ({ 
   for (const [button, numbers] of [
     ['Pending: 5', [2, 1, 3, 5, 6]],
     ['Completed: 1', [4]],
-    ['Friday 8 January: 2 orders', [5, 6]],
+    ['Friday 8 January: 4 pieces', [5, 6]],
   ]) {
     if (button.startsWith('Friday')) await scrollBy(page, 900);
     await user.tap(button);

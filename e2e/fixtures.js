@@ -8,6 +8,7 @@ import { PORT } from './site';
 // Headless Chromium shows no print preview and has no WhatsApp, so these note what they were given.
 function noteHandOvers() {
   window.print = () => (window.top.handedOver = document.body.textContent);
+  navigator.clipboard.writeText = async (text) => (window.handedOver = text);
   window.open = (link) => (window.handedOver = link);
 }
 

@@ -13,14 +13,14 @@ function extremeOrders(language) {
     name: LONG_NAMES[language],
     garment: 'Waistcoat suit',
     quantity: 99,
-    totalPrice: 10_000_000,
-    advancePaid: 0,
+    price: 10_000_000,
+    advance: 0,
   };
   const foreign = { ...extreme, name: LONG_NAMES[language === 'ur' ? 'en' : 'ur'] };
   return [
     ...due(1, TODAY, extreme),
     ...due(1, '2026-01-01', foreign),
-    ...due(1, TODAY, { ...extreme, advancePaid: 5_000_000, doneOn: '2027-01-01' }),
+    ...due(1, TODAY, { ...extreme, advance: 5_000_000, doneOn: '2027-01-01' }),
   ];
 }
 

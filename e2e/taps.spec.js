@@ -75,7 +75,7 @@ test("a double tap on the order's page does not reach the button that takes its 
 });
 
 test('a double tap on Mark delivered only asks', async ({ user, page }) => {
-  await openShop(user, due(2, '2027-01-08', { doneOn: TODAY, advancePaid: 3000 }));
+  await openShop(user, due(2, '2027-01-08', { doneOn: TODAY, advance: 3000 }));
   await doubleTap(user, 'Mark delivered: #1 Customer 1');
   await user.see('It is fully paid.');
   await user.tap('Cancel');

@@ -15,7 +15,8 @@ export function browserUser(page) {
     page
       .locator('input, textarea')
       .and(page.getByLabel(label, { exact: true }))
-      .filter({ visible: true });
+      .filter({ visible: true })
+      .last();
   const tap = (name) => control('button', name).tap();
 
   async function pickFile(button, file) {
@@ -48,6 +49,7 @@ export function browserUser(page) {
     seeTyped: (label, value) => expect(input(label)).toHaveValue(value),
     linkFrom: handedOver,
     printed: handedOver,
+    sharedText: handedOver,
 
     async seeDirection(direction) {
       await expect(page.locator('html')).toHaveAttribute('dir', direction);
@@ -75,11 +77,14 @@ export function browserUser(page) {
       });
       await expect(control('button', 'Remove photo')).toBeVisible();
     },
+    /** Opens a thumbnail full size, checks the photo, and closes it. */
     async seePhoto({ width, height }) {
+      await tap('Open photo');
       const photo = page.getByRole('img', { name: 'Photo' }).last();
       await expect
         .poll(() => photo.evaluate((image) => [image.naturalWidth, image.naturalHeight]))
         .toEqual([width, height]);
+      await tap('Close');
     },
     /** Picks a backup, waits for its check, and confirms. */
     async restore(file, wait = { timeout: 60_000 }) {

@@ -16,7 +16,7 @@ export const wordsIn = (language) => words.getFixedT(language);
 /** Matches the whole of a text, with or without the marks that isolate its direction. */
 export function exactly(text) {
   if (text instanceof RegExp) return text;
-  const marks = '[\\u2066-\\u2069]*';
+  const marks = '[\\u200E\\u200F\\u2066-\\u2069]*';
   return new RegExp(
     `^${marks}${[...text].map((sign) => sign.replace(/[$()*+.?[\\\]^{|}]/, '\\$&') + marks).join('')}$`,
   );
@@ -35,9 +35,11 @@ export function stepsFor(user, language = 'en') {
     await user.type(t('customer.phone'), phone);
   }
 
+  const chooseDay = (name) => user.choose(new RegExp(`^${t(`order.${name}`)}`));
+
   async function fillOrder({ total = '3000', advance = '1000' } = {}) {
     await user.choose(kurta);
-    await user.choose(t('order.today'));
+    await chooseDay('today');
     await user.type(t('order.totalPrice'), total);
     await user.type(t('order.advancePaid'), advance);
   }
@@ -49,6 +51,7 @@ export function stepsFor(user, language = 'en') {
     kurta,
     fillCustomer,
     fillOrder,
+    chooseDay,
     rupees: (amount) => t('money.rupees', { amount }),
     async setUpShop(name = 'Madina Tailors') {
       await user.start();
@@ -83,9 +86,10 @@ export function stepsFor(user, language = 'en') {
       await save();
       await user.see(t('timeline.placed'));
     },
-    async measure(values) {
+    /** From a customer's page, or with `hasGarment` from an order form that names one. */
+    async measure(values, { hasGarment } = {}) {
       await user.tap(t('measurements.add'));
-      await user.choose(kurta);
+      if (!hasGarment) await user.choose(kurta);
       for (const [field, value] of Object.entries(values))
         await user.type(t(`measurements.fields.${field}`), value);
       await save();

@@ -1,17 +1,26 @@
 // Runs the app's services without end, reporting each step, until killTest.js kills it.
 require('../node/loadApp');
 const fs = require('node:fs');
+const { GARMENT_PRESETS } = require('../../src/constants/garments');
 const { checkBackup } = require('../../src/services/backup/checkBackup');
 const { restoreBackup } = require('../../src/services/backup/restore');
 const { addCustomer, deleteCustomer } = require('../../src/services/register/customers');
 const { saveMeasurementSet } = require('../../src/services/register/measurementSets');
-const { bookOrder, editOrder } = require('../../src/services/register/orders');
-const { moveOrder, receivePayment } = require('../../src/services/register/orderStatus');
+const { editOrder } = require('../../src/services/register/orderEdits');
+const {
+  giveDiscount,
+  giveRefund,
+  receivePayment,
+} = require('../../src/services/register/orderMoney');
+const { handOver, moveOrder } = require('../../src/services/register/orderStatus');
 const { getShop } = require('../../src/services/register/shop');
+const { bookSlip } = require('../../src/services/register/slips');
+const { undo } = require('../../src/services/register/undo');
 const { openRegister } = require('../../src/services/upgrade');
 const { phoneStorage } = require('../node/phoneStorage');
 const { madeUpCustomer, madeUpMeasurements } = require('../sampleShop/people');
 const { seededRandom } = require('../sampleShop/random');
+const { handOverOf, slipOf } = require('../sampleShop/slips');
 const { WITH_REBUILD } = require('./rebuildMigration');
 
 const report = (step) => fs.writeSync(1, `${JSON.stringify(step)}\n`);
@@ -21,27 +30,37 @@ async function serveCustomers(register, random) {
     const customerId = await register.write((tx) => addCustomer(tx, madeUpCustomer(random, 50)));
     const saved = { customerId, sets: 0, events: 0 };
     report(saved);
-    const set = { garmentTypeId: 'frock', unit: 'in', ...madeUpMeasurements(random) };
-    await register.write((tx) => saveMeasurementSet(tx, customerId, set));
+    for (let times = 0; times < 2; times += 1)
+      await register.write((tx) =>
+        saveMeasurementSet(tx, customerId, madeUpMeasurements(random, GARMENT_PRESETS[0])),
+      );
     report(Object.assign(saved, { sets: 1 }));
 
     const order = {
       customerId,
       garment: 'Frock',
-      quantity: 1,
+      quantity: 2,
       orderDate: '2027-01-01',
       deliveryDate: '2027-01-06',
-      totalPrice: 3000,
+      price: 3000,
     };
-    let id;
+    let ids, undoSteps;
+    // Each with the number of events that it adds.
     const steps = [
-      [1, async (tx) => (id = await bookOrder(tx, order))],
-      [1, (tx) => editOrder(tx, id, { ...order, advancePaid: 500 })],
-      [1, (tx) => receivePayment(tx, id, 500)],
-      [1, (tx) => moveOrder(tx, id, 'done')],
-      [1, (tx) => moveOrder(tx, id, 'reopened')],
-      [1, (tx) => moveOrder(tx, id, 'done')],
-      [2, (tx) => moveOrder(tx, id, 'delivered', 1500)],
+      [2, async (tx) => (ids = await bookSlip(tx, slipOf({ ...order, lines: [{}, {}] })))],
+      [1, (tx) => editOrder(tx, ids[0], slipOf({ ...order, advance: 500 }))],
+      [
+        2,
+        async (tx) => (undoSteps = await receivePayment(tx, ids, { share: 'part', amount: 4000 })),
+      ],
+      [2, (tx) => undo(tx, undoSteps)],
+      [1, (tx) => giveDiscount(tx, ids[0], { amount: 200 })],
+      [1, (tx) => giveRefund(tx, ids[0], { amount: 100 })],
+      [1, (tx) => moveOrder(tx, ids[0], 'done')],
+      [1, (tx) => moveOrder(tx, ids[0], 'reopened')],
+      [1, (tx) => moveOrder(tx, ids[0], 'done')],
+      [1, (tx) => handOver(tx, { lines: [{ id: ids[0], pieces: 1 }], share: 'nothing' })],
+      [2, (tx) => handOver(tx, handOverOf(ids[0], 1500))],
     ];
     for (const [events, step] of steps.slice(0, random.between(1, steps.length))) {
       await register.write(step);
@@ -49,7 +68,7 @@ async function serveCustomers(register, random) {
     }
     if (random.chance(30)) {
       report({ ...saved, deletion: 'begun' });
-      await register.write((tx) => deleteCustomer(tx, customerId));
+      await register.write((tx) => deleteCustomer(tx, customerId, 'givenBack'));
       report({ ...saved, deletion: 'done' });
     }
   }

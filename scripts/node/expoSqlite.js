@@ -26,9 +26,9 @@ async function openDatabaseAsync(name, options, directory) {
       async executeAsync(parameters) {
         const values = unprefixed(parameters);
         sqliteProbe.onStatement?.(source, values, database);
-        if (!statement.reader) return { ...statement.run(values), getAllAsync: async () => [] };
+        if (!statement.reader) return { lastInsertRowId: statement.run(values).lastInsertRowid };
         const rows = statement.all(values);
-        return { changes: 0, getAllAsync: async () => rows };
+        return { getAllAsync: async () => rows };
       },
       async finalizeAsync() {},
     };

@@ -1,4 +1,7 @@
 // Made-up customers: common given and family names, paired at random, with random numbers.
+const { STYLE_SETS } = require('../../src/constants/garments');
+const { showMeasurement } = require('../../src/utils/showMeasurements');
+
 const pairs = (text) => text.split(',').map((pair) => pair.trim().split('/'));
 
 const GIVEN =
@@ -27,14 +30,20 @@ const INCHES = {
   waist: [28, 42],
   trouserLength: [36, 42],
   trouserBottom: [6, 9],
+  hip: [34, 46],
+  hem: [20, 26],
+  cuff: [8, 10],
 };
 
-const madeUpMeasurements = (random) =>
-  Object.fromEntries(
-    Object.entries(INCHES).map(([field, [low, high]]) => [
-      field,
-      random.between(low * 2, high * 2) / 2,
-    ]),
-  );
+function madeUpMeasurements(random, { en, fields, styleSet }) {
+  const quarters = ([low, high]) => showMeasurement(random.between(low * 4, high * 4) / 4, 'in');
+  const known = fields.filter((field) => INCHES[field]);
+  return {
+    garment: en,
+    unit: 'in',
+    values: Object.fromEntries(known.map((field) => [field, quarters(INCHES[field])])),
+    styles: STYLE_SETS[styleSet].slice(0, 2).map(({ styles }) => random.pick(styles)),
+  };
+}
 
 module.exports = { madeUpCustomer, madeUpMeasurements };

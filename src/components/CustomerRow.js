@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { palette, space } from '../constants/theme';
+import { palette, space, TOUCH_TARGET } from '../constants/theme';
 import { leftToRight } from '../utils/script';
 import AppText from './AppText';
 import { layout } from './layout';
@@ -9,26 +9,48 @@ import Photo from './Photo';
 import Pill from './Pill';
 import Touch from './Touch';
 
-function CustomerRow({ id, name, phone, photoUri, openOrders, onPress, style }) {
+function CustomerRow({ id, name, phone, bookNo, photoUri, openOrders, onPress, style }) {
   const { t } = useTranslation();
+  const photo = (
+    <Photo name={photoUri} label={t('photo.title')} size={TOUCH_TARGET} icon="person-outline" />
+  );
   return (
-    <Touch onPress={() => onPress(id)} style={[layout.listRow, styles.row, style]}>
-      <Photo name={photoUri} label={t('photo.title')} size={44} icon="person-outline" />
-      <View style={layout.fill}>
-        <AppText variant="strong">{name}</AppText>
-        <View style={layout.ends}>
-          <AppText variant="detail" color={palette.muted}>
-            {leftToRight(phone)}
-          </AppText>
-          {openOrders > 0 && (
-            <Pill tone="pending">{t('customers.openOrders', { count: openOrders })}</Pill>
-          )}
+    <View style={[layout.listRow, style]}>
+      {/* A photo is a button of its own. */}
+      {photoUri && photo}
+      <Touch onPress={() => onPress(id)} style={styles.summary}>
+        {!photoUri && photo}
+        <View style={layout.fill}>
+          <View style={layout.ends}>
+            <AppText variant="strong">{name}</AppText>
+            {bookNo && (
+              <AppText variant="caption" color={palette.muted}>
+                {t('customer.numbered', { bookNo })}
+              </AppText>
+            )}
+          </View>
+          <View style={layout.ends}>
+            <AppText variant="detail" color={palette.muted}>
+              {leftToRight(phone)}
+            </AppText>
+            {openOrders > 0 && (
+              <Pill tone="pending">{t('customers.openOrders', { count: openOrders })}</Pill>
+            )}
+          </View>
         </View>
-      </View>
-    </Touch>
+      </Touch>
+    </View>
   );
 }
 
 export default memo(CustomerRow);
 
-const styles = StyleSheet.create({ row: { paddingVertical: space.sm, minHeight: 64 } });
+const styles = StyleSheet.create({
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.sm,
+  },
+});

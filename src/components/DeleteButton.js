@@ -1,21 +1,50 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { palette } from '../constants/theme';
+import { useFields } from '../hooks/useFields';
+import { MONEY_FATES } from '../rules/money';
 import { showRupees } from '../utils/show';
 import AppText from './AppText';
-import Prompt from './Prompt';
+import ChoiceField from './form/ChoiceField';
+import FieldsPrompt from './form/FieldsPrompt';
 import QuietButton from './QuietButton';
 
-/** Delete, behind a question that says what goes and names any money still `owed`. */
-export default function DeleteButton({ name, title, consequence, owed, onDelete }) {
+function DeletePrompt({ title, consequence, owed, held, usualFate = null, onDelete, onClose }) {
+  const { t } = useTranslation();
+  const fields = useFields({ fate: usualFate });
+  return (
+    <FieldsPrompt
+      danger
+      fields={fields}
+      title={title}
+      text={consequence}
+      label={t('common.delete')}
+      save={async ({ fate }) => onDelete(fate)}
+      onClose={onClose}
+    >
+      {owed > 0 && (
+        <AppText variant="strong" color={palette.danger}>
+          {t('money.stillOwed', { amount: showRupees(t, owed) })}
+        </AppText>
+      )}
+      {held > 0 && (
+        <ChoiceField
+          label={t('money.fateQuestion', { amount: showRupees(t, held) })}
+          options={MONEY_FATES.map((value) => ({ value, label: t(`money.${value}`) }))}
+          {...fields.field('fate')}
+        />
+      )}
+    </FieldsPrompt>
+  );
+}
+
+/**
+ * Delete, behind a question that says what goes and names any money still `owed`. Where money is
+ * `held`, `onDelete` is told what became of it.
+ */
+export default function DeleteButton(props) {
   const { t } = useTranslation();
   const [isAsking, setAsking] = useState(false);
-
-  function confirm() {
-    setAsking(false);
-    onDelete();
-  }
-
   return (
     <>
       <QuietButton
@@ -24,20 +53,7 @@ export default function DeleteButton({ name, title, consequence, owed, onDelete 
         label={t('common.delete')}
         onPress={() => setAsking(true)}
       />
-      {isAsking && (
-        <Prompt
-          title={title ?? t('common.deleteQuestion', { name })}
-          text={consequence}
-          confirm={{ label: t('common.delete'), danger: true, onPress: confirm }}
-          onCancel={() => setAsking(false)}
-        >
-          {owed > 0 && (
-            <AppText variant="strong" color={palette.danger}>
-              {t('money.stillOwed', { amount: showRupees(t, owed) })}
-            </AppText>
-          )}
-        </Prompt>
-      )}
+      {isAsking && <DeletePrompt {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

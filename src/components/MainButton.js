@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { corners, KEY_EDGE, palette } from '../constants/theme';
 import { springTo } from '../services/device/feedback';
@@ -9,7 +9,7 @@ import { layout } from './layout';
  * Stands on a darker edge, and sinks into it when pressed.
  * `busy` and `resting` both ignore taps; only `disabled` also looks switched off.
  */
-export default function MainButton({ danger, resting, disabled, style, ...props }) {
+function MainButton({ danger, resting, disabled, style, ...props }) {
   const [sink] = useState(() => new Animated.Value(0));
   return (
     <View style={[style, disabled && styles.disabled]}>
@@ -27,6 +27,8 @@ export default function MainButton({ danger, resting, disabled, style, ...props 
     </View>
   );
 }
+
+export default memo(MainButton);
 
 const styles = StyleSheet.create({
   edge: { backgroundColor: palette.brandEdge },

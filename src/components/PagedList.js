@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { TOAST_ROOM } from './layout';
 
 const NO_ANCHOR = { disabled: true };
 
@@ -33,5 +34,4 @@ async function readNextPage(lookup) {
   lookup.fetchNextPage({ cancelRefetch: false });
 }
 
-// The last row can be scrolled clear of the toast.
-const styles = StyleSheet.create({ content: { paddingBottom: 72 } });
+const styles = StyleSheet.create({ content: { paddingBottom: TOAST_ROOM } });

@@ -1,37 +1,64 @@
 import { memo, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 import { corners, palette } from '../constants/theme';
-import { usePhotoUri } from '../hooks/usePhotoUri';
 import Icon from './Icon';
+import { layout } from './layout';
+import QuietButton from './QuietButton';
+import StoredPicture from './StoredPicture';
+import Touch from './Touch';
 
-function StoredImage({ name, label, whole, placeholder }) {
-  const uri = usePhotoUri(name);
-  const [brokenUri, setBrokenUri] = useState(null);
-  if (!uri || uri === brokenUri) return placeholder;
+function FullSize({ name, label, onClose }) {
+  const { t } = useTranslation();
   return (
-    <Image
-      accessible
-      accessibilityLabel={label}
-      source={{ uri }}
-      resizeMode={whole ? 'contain' : 'cover'}
-      resizeMethod="resize"
-      onError={() => setBrokenUri(uri)}
-      style={StyleSheet.absoluteFill}
-    />
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.viewer}
+      >
+        <View role="dialog" aria-modal aria-label={label} style={layout.fill}>
+          <View style={layout.fill}>
+            <StoredPicture name={name} label={label} />
+          </View>
+          <QuietButton
+            icon="close"
+            label={t('common.close')}
+            color={palette.onBrand}
+            onPress={onClose}
+          />
+        </View>
+      </Modal>
+    </Portal>
   );
 }
 
-/** A square of `size`, or with no size the whole picture. No photo or no file shows `icon`. */
+function OpeningPhoto({ name, label, isSmall, frame, children }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Touch label={t('photo.open')} onPress={() => setOpen(true)} style={frame}>
+        <StoredPicture name={name} label={label} isSmall={isSmall}>
+          {children}
+        </StoredPicture>
+      </Touch>
+      {isOpen && <FullSize name={name} label={label} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+/** A square of `size`, or with no size the whole picture. A tap opens it. Without one, `icon` shows. */
 function Photo({ name, label, size, icon = 'image-outline' }) {
   const placeholder = <Icon name={icon} size={size ? size / 2 : 48} />;
+  const frame = [styles.frame, size ? { width: size, height: size } : styles.whole];
+  if (!name) return <View style={frame}>{placeholder}</View>;
   return (
-    <View style={[styles.frame, size ? { width: size, height: size } : styles.whole]}>
-      {name ? (
-        <StoredImage name={name} label={label} whole={!size} placeholder={placeholder} />
-      ) : (
-        placeholder
-      )}
-    </View>
+    <OpeningPhoto name={name} label={label} isSmall={Boolean(size)} frame={frame}>
+      {placeholder}
+    </OpeningPhoto>
   );
 }
 
@@ -45,5 +72,6 @@ const styles = StyleSheet.create({
     borderRadius: corners.tile,
     backgroundColor: palette.brandTint,
   },
+  viewer: { flex: 1, backgroundColor: palette.toast },
   whole: { width: '100%', aspectRatio: 1 },
 });

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { corners, palette } from '../constants/theme';
 import Button from './Button';
 
-export default function QuietButton({ tinted, color = palette.brand, style, ...props }) {
+function QuietButton({ tinted, color = palette.brand, style, ...props }) {
   return (
     <Button
       {...props}
@@ -12,6 +13,8 @@ export default function QuietButton({ tinted, color = palette.brand, style, ...p
     />
   );
 }
+
+export default memo(QuietButton);
 
 const styles = StyleSheet.create({
   button: { borderRadius: corners.field, maxWidth: '100%' },

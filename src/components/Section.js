@@ -4,14 +4,15 @@ import AppText from './AppText';
 import Card from './Card';
 import { layout } from './layout';
 
-/** A title, with an optional note at the end of its line, over a card. */
-export default function Section({ title, note, children }) {
+/** A title, with an optional note or `end` at the end of its line, over a card. */
+export default function Section({ title, note, end, children }) {
   return (
     <View style={layout.stack}>
       <View style={[layout.ends, styles.heading]}>
         <AppText role="heading" aria-level={2} variant="heading">
           {title}
         </AppText>
+        {end}
         {note && (
           <AppText variant="detail" color={palette.muted}>
             {note}

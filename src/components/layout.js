@@ -3,6 +3,9 @@ import { corners, KEY_EDGE, lift, palette, space } from '../constants/theme';
 
 export const GUTTER = space.ms;
 
+/** Room after the last thing on a screen, so that it can be scrolled clear of the toast. */
+export const TOAST_ROOM = 96;
+
 /** Arrangements that many screens share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -16,8 +19,9 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  pair: { flexDirection: 'row', gap: space.sm },
   stack: { gap: space.sm },
-  content: { padding: GUTTER, paddingBottom: space.xl, gap: GUTTER },
+  content: { padding: GUTTER, paddingBottom: TOAST_ROOM, gap: GUTTER },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   keyEdge: { ...StyleSheet.absoluteFill, top: KEY_EDGE, borderRadius: corners.button },
   listRow: {

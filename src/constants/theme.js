@@ -2,6 +2,7 @@ export const palette = {
   brand: '#0F766E',
   brandEdge: '#0A524D',
   brandTint: '#E5F5EA',
+  brandPale: '#5FA39D',
   brandRaised: '#2A857E',
   onBrand: '#FFFFFF',
   page: '#F5F2EE',
@@ -38,6 +39,7 @@ export const lift = { boxShadow: '0 3px 8px rgba(28, 25, 23, 0.10)' };
 export const faces = { regular: 'Montserrat-Medium', bold: 'Montserrat-Bold', urdu: 'Nastaliq' };
 
 export const typeScale = {
+  huge: { size: 36, bold: true },
   figure: { size: 24, bold: true },
   title: { size: 19, bold: true },
   heading: { size: 16, bold: true },

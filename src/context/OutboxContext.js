@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { whenConnected } from '../services/device/network';
+import { noteFailure } from '../services/errorLog';
 import { createOutbox } from '../services/support/outbox';
 import { supportUrl } from '../services/support/settings';
 import { SupportSender } from '../services/support/SupportSender';
@@ -18,7 +19,7 @@ export default function OutboxProvider({ children }) {
   const sendQueued = useMemo(() => {
     const refresh = () => queryClient.invalidateQueries();
     const send = createOutbox(register, new SupportSender(supportUrl()), refresh);
-    return () => send().catch(console.warn);
+    return () => send().catch((error) => noteFailure(error, 'saveFailed'));
   }, [register, queryClient]);
 
   useEffect(() => {

@@ -11,6 +11,9 @@ export const useCurrentToast = () => useContext(CurrentToast);
 /** Returns a function that takes `{ text, onUndo }`, or null to hide the toast. */
 export const useToast = () => useContext(ShowToast);
 
+/** For `showToast`: a bar with Undo goes as soon as anything else happens. */
+export const withoutUndoBar = (toast) => (toast?.onUndo ? null : toast);
+
 export default function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
 

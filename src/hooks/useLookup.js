@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useRegister } from '../context/RegisterContext';
 import { noteFailure } from '../services/errorLog';
 
@@ -32,7 +37,7 @@ export function useLookup(find, input, { keepPrevious = true } = {}) {
   });
 }
 
-const allRows = ({ pages }) => pages.flatMap((page) => page.rows);
+const allRows = ({ pages }) => pages.flatMap((page) => page.rows.filter((row) => !row.hasLeft));
 
 /** Runs `list(sql, view, after)` a page at a time. Each view has its own answer, so none overtakes. */
 export function usePagedLookup(list, view) {
@@ -46,4 +51,25 @@ export function usePagedLookup(list, view) {
     enabled: useIsFocused(),
     placeholderData: keepPreviousData,
   });
+}
+
+/**
+ * Returns a function that looks up one row of a paged list again, in place of every page read so
+ * far. `list` takes `onlyId` in its view. A row that has left the view keeps its place, for Undo.
+ */
+export function useRowRefresh(list, view) {
+  const { register } = useRegister();
+  const queryClient = useQueryClient();
+  return async (id) => {
+    const [found] = (await ask(register, list, { ...view, onlyId: id })).rows;
+    const refreshed = (row) => (row.id === id ? { ...row, ...found, hasLeft: !found } : row);
+    queryClient.setQueryData(
+      keyFor(list, view),
+      (data) =>
+        data && {
+          ...data,
+          pages: data.pages.map((page) => ({ ...page, rows: page.rows.map(refreshed) })),
+        },
+    );
+  };
 }

@@ -1,11 +1,20 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { PHOTO_FOLDER } from '../rules/photos';
-import { fileUri } from '../services/device/files';
+import { fileUri, releaseUri } from '../services/device/files';
+import { thumbnailUri } from '../services/thumbnails';
 
-/** Null for a missing file. A photo never changes under its name, so writes do not refresh it. */
-export const usePhotoUri = (name) =>
-  useQuery({
-    queryKey: ['photo', name],
-    queryFn: () => fileUri(PHOTO_FOLDER, name),
-    staleTime: 'static',
-  }).data;
+/** The address of a photo or its thumbnail, for as long as it is shown. Null for a missing file. */
+export function usePhotoUri(name, isSmall) {
+  const [found, setFound] = useState(null);
+  useEffect(() => {
+    let isShown = true;
+    const finding = (isSmall ? thumbnailUri(name) : fileUri(PHOTO_FOLDER, name)).catch(() => null);
+    finding.then((uri) => isShown && setFound({ name, uri }));
+    return () => {
+      isShown = false;
+      finding.then(releaseUri);
+    };
+  }, [name, isSmall]);
+  // A list's row is reused for another customer.
+  return found?.name === name ? found.uri : null;
+}

@@ -1,34 +1,29 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRegister } from '../context/RegisterContext';
 import { useToast } from '../context/ToastContext';
 import { MOVES } from '../rules/status';
 import { tick } from '../services/device/feedback';
 import { noteFailure } from '../services/errorLog';
 import { moveOrder } from '../services/register/orderStatus';
+import { undo } from '../services/register/undo';
 import { showOrderName, showProblem } from '../utils/show';
 import { skipRepeats } from '../utils/skipRepeats';
-import { useWrite } from './useWrite';
+import { useStableCallback } from './useStableCallback';
 
 const SETTLE_MS = 900;
-const REFRESH_WAIT_MS = 100;
 const NONE_MOVED = {};
-
-/** Lets the row, the counts and the toast change in one render, unless a long list is being read. */
-const refreshed = (queryClient) =>
-  Promise.race([
-    queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
-    new Promise((resolve) => setTimeout(resolve, REFRESH_WAIT_MS)),
-  ]);
 
 /**
  * The one-tap change between pending and done, for every screen that offers it.
  * From a tap until the taps stop, `isHolding` tells the screen to keep its rows where they are, so
  * that nothing slides under a finger, and `moved` holds the new status of each tapped order.
+ * A long list gives `refreshRow`, and is then not read again.
  */
-export function useStatusMoves() {
+export function useStatusMoves(refreshRow) {
   const { t } = useTranslation();
-  const write = useWrite();
+  const { register } = useRegister();
   const queryClient = useQueryClient();
   const showToast = useToast();
   const [isHolding, setHolding] = useState(false);
@@ -36,39 +31,56 @@ export function useStatusMoves() {
   const [once] = useState(skipRepeats);
   const timer = useRef(null);
 
-  const toggle = useCallback(
-    (order) => {
-      function settleSoon() {
-        clearTimeout(timer.current);
-        timer.current = setTimeout(() => {
-          if (once.isRunning() || queryClient.isFetching()) return settleSoon();
-          setHolding(false);
-          setMoved(NONE_MOVED);
-        }, SETTLE_MS);
-      }
+  function settleSoon() {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => {
+      if (once.isRunning() || queryClient.isFetching()) return settleSoon();
+      setHolding(false);
+      setMoved(NONE_MOVED);
+    }, SETTLE_MS);
+  }
 
-      const move = (type, undoType) => once(() => makeMove(type, undoType), order.id);
+  async function refresh(id) {
+    queryClient.invalidateQueries({ refetchType: 'none' });
+    await refreshRow?.(id);
+    await queryClient.refetchQueries({ type: 'active', stale: true });
+  }
 
-      async function makeMove(type, undoType) {
+  /** The row, the counts and the bar change in one render, once the write is on disk. */
+  const change = (order, status, task, toastFor) =>
+    once(async () => {
+      try {
+        const steps = await register.write(task);
+        tick();
         setHolding(true);
-        try {
-          await write((tx) => moveOrder(tx, order.id, type));
-          tick();
-          await refreshed(queryClient);
-          setMoved((current) => ({ ...current, [order.id]: MOVES[type].to }));
-          const text = t(`moves.${type}`, { order: showOrderName(t, order) });
-          showToast({ text, onUndo: undoType && (() => move(undoType)) });
-        } catch (error) {
-          showToast({ text: showProblem(t, noteFailure(error, 'saveFailed')) });
-        } finally {
-          settleSoon();
-        }
+        await refresh(order.id);
+        setMoved((current) => ({ ...current, [order.id]: status }));
+        showToast(toastFor(steps));
+      } catch (error) {
+        showToast({ text: showProblem(t, noteFailure(error, 'saveFailed')) });
       }
+      settleSoon();
+    }, order.id);
 
-      return order.status === 'pending' ? move('done', 'reopened') : move('reopened', 'done');
-    },
-    [once, queryClient, showToast, t, write],
-  );
+  const toggle = useStableCallback((order) => {
+    const [move, back] = order.status === 'pending' ? ['done', 'reopened'] : ['reopened', 'done'];
+    const said = (type) => ({ text: t(`moves.${type}`, { order: showOrderName(t, order) }) });
+    const takeBackMove = (steps) =>
+      change(
+        order,
+        order.status,
+        (tx) => undo(tx, steps),
+        () => said(back),
+      );
+    // The rows must not settle between this tap and its write.
+    clearTimeout(timer.current);
+    return change(
+      order,
+      MOVES[move].to,
+      (tx) => moveOrder(tx, order.id, move),
+      (steps) => ({ ...said(move), onUndo: steps && (() => takeBackMove(steps)) }),
+    );
+  });
 
   return { isHolding, moved, toggle };
 }

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Platform, View } from 'react-native';
+import { Portal } from 'react-native-paper';
 import CrashBoundary from '../components/CrashBoundary';
 import { layout } from '../components/layout';
 
@@ -12,7 +13,8 @@ export default function ScreenFrame({ children }) {
   return (
     <View style={[layout.fill, !isFocused && COVERED]}>
       <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-        {children}
+        {/* A dialog belongs to its screen, and can use its navigation. */}
+        <Portal.Host>{children}</Portal.Host>
       </CrashBoundary>
     </View>
   );

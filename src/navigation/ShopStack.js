@@ -1,10 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { palette } from '../constants/theme';
 import { useRegister } from '../context/RegisterContext';
+import { useToast, withoutUndoBar } from '../context/ToastContext';
 import { mayAnimate } from '../services/device/feedback';
 import ScreenFrame from './ScreenFrame';
 
@@ -19,12 +20,17 @@ const SHOP_SCREENS = {
   Customer: () => require('../screens/customers/CustomerScreen').default,
   CustomerForm: () => require('../screens/customers/CustomerFormScreen').default,
   Measurements: () => require('../screens/measurements/MeasurementsScreen').default,
+  CorrectMeasurements: () => require('../screens/measurements/CorrectionScreen').default,
+  CuttingSlip: () => require('../screens/measurements/CuttingSlipScreen').default,
+  Accounts: () => require('../screens/accounts/AccountsScreen').default,
+  Month: () => require('../screens/accounts/MonthScreen').default,
   Orders: () => require('../screens/orders/list/OrdersScreen').default,
   Order: () => require('../screens/orders/detail/OrderScreen').default,
   OrderForm: () => require('../screens/orders/form/OrderFormScreen').default,
   Settings: () => require('../screens/settings/SettingsScreen').default,
   ShopProfile: () => require('../screens/settings/ShopFormScreen').default,
   GarmentTypes: () => require('../screens/settings/GarmentTypesScreen').default,
+  GarmentFields: () => require('../screens/settings/GarmentFieldsScreen').default,
   EarlierData: () => require('../screens/settings/EarlierDataScreen').default,
   Contact: () => require('../screens/settings/ContactScreen').default,
 };
@@ -51,12 +57,21 @@ export default function ShopStack() {
   const { t, i18n } = useTranslation();
   const { shop, drafts } = useRegister();
   const [initialState] = useState(() => openingState(shop, drafts.restoredRoutes));
+  const showToast = useToast();
+  const depth = useRef(1);
+
+  function follow({ routes }) {
+    drafts.keepOnly(routes.map((route) => route.key));
+    if (routes.length > depth.current) showToast(withoutUndoBar);
+    depth.current = routes.length;
+  }
+
   return (
     <NavigationContainer
       direction={i18n.dir()}
       initialState={initialState}
       documentTitle={{ formatter: () => t('app.name') }}
-      onStateChange={({ routes }) => drafts.keepOnly(routes.map((route) => route.key))}
+      onStateChange={follow}
     >
       <Stack.Navigator screenOptions={screenOptions} screenLayout={screenLayout}>
         {Object.entries(shop ? SHOP_SCREENS : FIRST_RUN_SCREENS).map(([name, load]) => (

@@ -1,73 +1,124 @@
 import { isValid } from 'date-fns/isValid';
+import { sumOf } from '../utils/collections';
 import { dateOf } from '../utils/days';
-import { parseRupees } from './money';
+import { isSame } from '../utils/paths';
+import { findGarment } from './garments';
+import { hasPrice, parseRupees } from './money';
 import { parsePhotoName } from './photos';
-import { parseFields, Problem } from './problems';
+import { orNull, parseEach, parseFields, Problem } from './problems';
 import { parseChoice, parseName, parseNotes, plainText } from './text';
 
-function parseQuantity(typed) {
+export const MAX_QUANTITY = 99;
+
+export const countBetween = (least, most) => (typed) => {
   const text = plainText(typed);
-  if (!/^0*[1-9]\d?$/.test(text)) throw new Problem('quantity');
+  if (!/^\d+$/.test(text) || text < least || text > most)
+    throw new Problem('count', { least, most });
   return Number(text);
-}
+};
+
+export const parseQuantity = countBetween(1, MAX_QUANTITY);
 
 function parseDay(typed) {
-  if (typed === '') throw new Problem('required');
+  if (typed === '') throw new Problem('chooseDay');
   if (!/^20\d\d-\d\d-\d\d$/.test(typed) || !isValid(dateOf(typed))) throw new Problem('notDate');
   return typed;
 }
 
-const parseDayFrom = (earlierField, code) => (typed, parsed) => {
+const dayFrom = (earlierField, code) => (typed, parsed) => {
   if (parseDay(typed) < parsed[earlierField]) throw new Problem(code);
   return typed;
 };
 
 export const parseDayRange = (typed) =>
-  parseFields({ from: parseDay, to: parseDayFrom('from', 'rangeBackwards') }, typed);
+  parseFields({ from: parseDay, to: dayFrom('from', 'rangeBackwards') }, typed);
 
-function parseAdvance(typed, { totalPrice }) {
-  const advance = parseRupees(typed);
-  if (advance > totalPrice) throw new Problem('advanceOverTotal');
-  return advance;
-}
+const DATES = { orderDate: parseDay, deliveryDate: dayFrom('orderDate', 'deliveryBeforeOrder') };
 
-export const parsePrice = (typed) =>
-  parseFields({ totalPrice: parseRupees, advancePaid: parseAdvance }, typed);
+export const parseDates = (typed) => parseFields(DATES, typed);
 
-export const parseOrder = (typed) =>
-  parseFields(
+const parseLine = (typed) => ({
+  ...typed,
+  ...parseFields(
     {
-      customerId: parseChoice,
       garment: parseName,
       quantity: parseQuantity,
-      orderDate: parseDay,
-      deliveryDate: parseDayFrom('orderDate', 'deliveryBeforeOrder'),
-      totalPrice: parseRupees,
-      advancePaid: parseAdvance,
+      price: parseRupees,
       notes: parseNotes,
       photoUri: parsePhotoName,
     },
     typed,
+  ),
+});
+
+/**
+ * An order form: one customer, two dates and one advance for all its `lines`. An `unchangedAdvance`
+ * may be above a lowered total, which then asks about a refund.
+ */
+export const parseSlip = (typed, { today, unchangedAdvance }) =>
+  parseFields(
+    {
+      customerId: parseChoice,
+      lines: parseEach(parseLine),
+      ...DATES,
+      advance(text, { lines }) {
+        const advance = parseRupees(text);
+        if (lines && advance > sumOf(lines, (line) => line.price) && advance !== unchangedAdvance)
+          throw new Problem('advanceOverTotal');
+        return advance;
+      },
+    },
+    { ...typed, orderDate: typed.orderDate ?? today },
   );
 
+/** A line's price as text: what was typed, or until then the garment's last rate for its quantity. */
+export function priceOf(line, garmentTypes) {
+  if (line.price !== null) return line.price;
+  const { lastPrice, lastQuantity } = findGarment(garmentTypes, line.garment) ?? {};
+  const quantity = orNull(() => parseQuantity(line.quantity));
+  return lastPrice && quantity ? String(Math.round((lastPrice * quantity) / lastQuantity)) : '';
+}
+
+export const piecesLeft = ({ quantity, piecesTaken }) => quantity - piecesTaken;
+
+/** Orders as they stand for a hand-over: `lines` may give each a price and the pieces taken. */
+export const parseHandOver = (orders, typed) =>
+  parseFields(
+    {
+      lines: parseEach((line, index) => {
+        const order = orders[index];
+        const { pieces, price } = parseFields(
+          { pieces: countBetween(1, piecesLeft(order)), price: parseRupees },
+          { pieces: piecesLeft(order), ...line },
+        );
+        return { ...order, pieces, totalPrice: hasPrice(order) ? order.totalPrice : price };
+      }),
+    },
+    typed,
+  ).lines;
+
 const SHOWN_WITH_VALUES = [
+  'customerId',
   'garmentLabel',
   'quantity',
+  'piecesTaken',
   'orderDate',
   'deliveryDate',
   'totalPrice',
-  'advancePaid',
+  'advance',
   'status',
 ];
-const SHOWN_BY_NAME = ['notes', 'photoUri', 'measurementSnapshot'];
+const SHOWN_BY_NAME = ['notes', 'photoUri', 'measurementSnapshot', 'styles'];
 
-/** What an edit changed, as data that the timeline can word in either language. */
+/** What an edit changed, as data that the timeline can word in either language. It holds no name. */
 export function changesBetween(before, after) {
-  const differs = (field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]);
-  const withValues = (field) => ({ field, from: before[field], to: after[field] });
+  const differs = (field) => field in after && !isSame(before[field], after[field]);
   return [
-    ...(differs('customerId') ? [withValues('customerName')] : []),
-    ...SHOWN_WITH_VALUES.filter(differs).map(withValues),
+    ...SHOWN_WITH_VALUES.filter(differs).map((field) => ({
+      field,
+      from: before[field],
+      to: after[field],
+    })),
     ...SHOWN_BY_NAME.filter(differs).map((field) => ({ field })),
   ];
 }

@@ -3,6 +3,8 @@ import { optional } from './text';
 
 export const PHOTO_FOLDER = 'photos';
 
+export const THUMBNAIL_FOLDER = 'thumbnails';
+
 /** The only shape a photo's name has, so that no name can point outside the photo folder. */
 export const isPhotoName = (name) => /^[0-9a-f-]{36}\.jpg$/.test(name);
 

@@ -34,6 +34,7 @@ export const SPANNING_PROBLEMS = [
   'advanceOverTotal',
   'deliveryBeforeOrder',
   'fillOne',
+  'paymentOverBalance',
   'rangeBackwards',
 ];
 
@@ -69,3 +70,17 @@ export function asProblem(error, code) {
   if (error instanceof Problem) return error;
   return new Problem(Object.keys(CAUSES).find((cause) => CAUSES[cause].test(error)) ?? code);
 }
+
+/** What `parse` gives, or null for text that it refuses. */
+export function orNull(parse) {
+  try {
+    return parse();
+  } catch (error) {
+    if (error instanceof Problem || error instanceof FieldProblems) return null;
+    throw error;
+  }
+}
+
+/** Parses each item of a list, with its problems under its place in the list. */
+export const parseEach = (parse) => (items) =>
+  Object.values(parseFields({ ...items.map((_, index) => (item) => parse(item, index)) }, items));

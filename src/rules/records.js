@@ -1,8 +1,9 @@
+import { STYLE_SETS } from '../constants/garments';
 import { LANGUAGES } from '../constants/languages';
 import { UNITS } from './measurements';
 import { parsePhone } from './phones';
 import { parsePhotoName } from './photos';
-import { parseFields } from './problems';
+import { parseFields, Problem } from './problems';
 import { oneOf, optional, parseMessage, parseName, parseNotes } from './text';
 
 export const parseShop = (typed) =>
@@ -24,6 +25,14 @@ export const parseCustomer = (typed) =>
   );
 
 export const parseGarmentType = (typed) => parseFields({ name: parseName }, typed);
+
+function parseFieldList(fields) {
+  if (fields.length === 0) throw new Problem('chooseOne');
+  return fields;
+}
+
+export const parseGarmentLayout = (typed) =>
+  parseFields({ fields: parseFieldList, styleSet: oneOf(Object.keys(STYLE_SETS)) }, typed);
 
 export const parseSupportMessage = (typed) =>
   parseFields({ body: parseMessage, replyPhone: optional(parsePhone) }, typed);

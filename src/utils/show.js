@@ -1,15 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { GARMENT_PRESETS } from '../constants/garments';
+import { AS_TYPED, GARMENT_PRESETS } from '../constants/garments';
 import { dateOf, dayOf } from './days';
 
 export const showCount = (count) => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
-export const showRupees = (t, amount) => t('money.rupees', { amount: showCount(amount) });
+export const showRupees = (t, amount) =>
+  t(amount < 0 ? 'money.rupeesOut' : 'money.rupees', { amount: showCount(Math.abs(amount)) });
 
-export const showBalance = (t, balance) => (balance > 0 ? showRupees(t, balance) : t('money.paid'));
-
-export const showBalanceSentence = (t, balance) =>
-  balance > 0 ? t('payment.balance', { amount: showRupees(t, balance) }) : t('payment.settled');
+export const showList = (t, items) => items.join(t('common.listSeparator'));
 
 export const showWeekday = (t, day) => t(`calendar.shortWeekdays.${dateOf(day).getDay()}`);
 
@@ -43,7 +41,11 @@ export function showMoment(t, instant, today) {
 }
 
 export const showGarment = (language, name) =>
-  GARMENT_PRESETS.find((preset) => preset.en === name)?.[language] ?? name;
+  GARMENT_PRESETS.find((preset) => preset.en === name)?.[language] ?? name.replace(AS_TYPED, '');
+
+/** "January 2027", from yyyy-MM. */
+export const showMonth = (t, month) =>
+  `${t(`calendar.months.${Number(month.slice(5)) - 1}`)} ${month.slice(0, 4)}`;
 
 export const showItems = (t, language, { quantity, garmentLabel }) => {
   const garment = showGarment(language, garmentLabel);
@@ -51,6 +53,8 @@ export const showItems = (t, language, { quantity, garmentLabel }) => {
 };
 
 export const showOrderNo = (orderNo) => `#${orderNo}`;
+
+export const showOrderNos = (t, orderNos) => showList(t, orderNos.map(showOrderNo));
 
 export const showOrderName = (t, { orderNo, customerName }) =>
   t('order.name', { number: showOrderNo(orderNo), customer: customerName });
@@ -64,3 +68,14 @@ export const showCopyFacts = (t, { workedAt, createdAt, customers, orders }) => 
   t('backup.customers', { number: showCount(customers) }),
   t('backup.orders', { number: showCount(orders) }),
 ];
+
+/** "Sat, 9 Jan". */
+export const showWeekdayAndDay = (t, day, today) =>
+  t('calendar.withWeekday', { weekday: showWeekday(t, day), day: showDay(t, day, today) });
+
+/** Who paid a sum of Accounts, and for which orders. */
+export const showPayer = (t, { names }) => showList(t, names) || t('accounts.deletedOrder');
+
+/** "#12 2 × Frock". */
+export const showOrderLine = (t, language, order) =>
+  t('order.line', { number: showOrderNo(order.orderNo), items: showItems(t, language, order) });

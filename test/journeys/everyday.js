@@ -20,7 +20,7 @@ const wholeOrder = (language) => async (user) => {
   await user.tap(named('markDelivered'));
   await user.tap(t('moves.markDelivered'));
   await user.see(t('problems.chooseOne'));
-  await user.choose(t('payment.part'));
+  await user.choose(t('payment.shares.part'));
   await user.type(t('payment.amount'), '2001');
   await user.tap(t('moves.markDelivered'));
   await user.see(t('problems.paymentOverBalance'));
@@ -36,13 +36,14 @@ const wholeOrder = (language) => async (user) => {
   await user.seeLabel(`${t('money.received')}: ${rupees('2,500')}`);
   await user.see(t('timeline.awaitingPayment', { amount: rupees('500') }));
   await user.tap(t('payment.receive'));
-  await user.choose(t('payment.all'));
+  await user.choose(t('payment.shares.all'));
   await user.tap(t('payment.receive'));
   await user.see(t('timeline.closed'));
 
   await user.tap(t('common.edit'));
   await user.choose(t('status.pending'));
   await steps.save();
+  await user.tap(t('questions.wasReceived.yes'));
   await user.see(
     t('timeline.changedFrom', {
       label: t('order.status'),
@@ -67,12 +68,13 @@ export const everydayJourneys = {
     await user.type('Phone', '+92 300 1234567');
     await user.see('This number also belongs to Ali Raza. You can still save.');
     await steps.save();
-    await steps.measure({ chest: '40½' });
-    await user.seeLabel('Chest: 40.5');
+    await steps.measure({ chest: '40.5' }, { hasGarment: true });
+    await user.tap('Measured today');
+    await user.seeLabel('Chest: 40½');
     await steps.save();
     await user.seeLabel('Balance: Rs 3,500');
     await user.see('Sana Raza');
-    await user.seeLabel('Chest: 40.5');
+    await user.seeLabel('Chest: 40½');
     await steps.back();
     await steps.seeCounts(2, 1, 0);
   },
@@ -85,7 +87,8 @@ export const everydayJourneys = {
     await user.see('Placed');
     await user.notSee('Edited');
     await user.tap('Edit');
-    await user.pickDate('Delivery date', '2098-01-05');
+    await user.pickDate('Other day', '2098-01-05');
+    await user.tap('Garment: Kurta pajama');
     await user.type('Garment', 'Abaya');
     await steps.save();
     await user.see(/^Delivery date: \d+ \w+ to 5 Jan 2098$/);
@@ -95,6 +98,7 @@ export const everydayJourneys = {
     await user.tap('Orders');
     await user.open('#1');
     await user.tap('Delete');
+    await user.choose('Kept');
     await user.tap('Delete');
     await user.see('No orders to export');
   },
@@ -137,12 +141,12 @@ export const everydayJourneys = {
   async 'switching the unit asks whether to convert or keep the numbers'(user) {
     await shopWithCustomer(user);
     await user.tap('Add measurements');
-    await user.type('Chest', '40');
     await user.choose('Frock');
-    await user.choose('Centimetres');
+    await user.type('Chest', '40');
+    await user.tap('Unit: Inches');
     await user.tap('Convert');
     await user.seeTyped('Chest', '101.6');
-    await user.choose('Inches');
+    await user.tap('Unit: Centimetres');
     await user.tap('Keep the numbers');
     await user.tap('Save');
     await user.seeLabel('Chest: 101.6');

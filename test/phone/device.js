@@ -73,16 +73,24 @@ export function resetDevice() {
   jest.spyOn(I18nManager, 'forceRTL').mockImplementation((forced) => (direction.forced = forced));
   getLocales.mockReturnValue([{ languageCode: 'en' }]);
   getCalendars.mockReturnValue([{ timeZone: 'Asia/Karachi' }]);
-  Asset.fromModule.mockReturnValue({
-    downloadAsync: async () => ({ localUri: cacheFile('font') }),
-  });
+  // An asset is downloaded once, and from then on answers with the path that it remembers.
+  const font = {
+    async downloadAsync() {
+      if (!font.downloaded) Object.assign(font, { downloaded: true, localUri: cacheFile('font') });
+      return font;
+    },
+  };
+  Asset.fromModule.mockReturnValue(font);
   ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   ImagePicker.launchCameraAsync.mockImplementation(async () =>
     pickedPhoto({ width: 8160, height: 6120 }),
   );
   Image.loadAsync.mockImplementation(loadImage);
   ImageManipulator.manipulate.mockImplementation(manipulate);
-  printToFileAsync.mockImplementation(async ({ html }) => ({ uri: cacheFile(html) }));
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+    uri: cacheFile(html),
+    base64: base64 ? Buffer.from(html).toString('base64') : undefined,
+  }));
   shareAsync.mockResolvedValue();
   Linking.openURL.mockResolvedValue();
 }

@@ -110,7 +110,8 @@ describe('photos', () => {
     await user.takePhoto();
     await steps.save();
     await user.seeButton('Add measurements');
-    await deleteFile('photos', (await listFiles('photos'))[0]);
+    const [name] = await listFiles('photos');
+    for (const folder of ['photos', 'thumbnails']) await deleteFile(folder, name);
     await user.restart();
     await user.tap('Customers');
     await user.see('Ali Raza');

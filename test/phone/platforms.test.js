@@ -28,7 +28,7 @@ test('a day is picked in the calendar', async () => {
   const steps = await shopWithOrder(user);
   await user.open('Ali Raza');
   await user.tap('Edit');
-  await user.pickDate('Delivery date', '2098-01-05');
+  await user.pickDate('Other day', '2098-01-05');
   await steps.save();
   await user.see('Delivery date: 5 Jan 2098');
 });
@@ -48,8 +48,10 @@ test('an order is dialled and texted, and a PDF that cannot be shared is kept', 
   await user.see(/^The file was made, but/);
   expect(await listFiles('pdf')).toEqual(['receipt-1.pdf']);
   expect(printToFileAsync).toHaveBeenCalledWith({
-    width: 595,
-    height: 842,
+    width: 298,
+    height: 420,
+    margins: { top: 17, right: 17, bottom: 17, left: 17 },
+    base64: true,
     textZoom: 100,
     html: expect.stringContaining('url(data:font/ttf;base64,'),
   });

@@ -6,7 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { Dimensions, I18nManager, Linking, Platform, StyleSheet, View } from 'react-native';
+import { Dimensions, I18nManager, Linking, Platform, Share, StyleSheet, View } from 'react-native';
 import App from '../../App';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
 import { closeRegister } from '../../src/services/startUp';
@@ -92,6 +92,8 @@ export const user = {
   goOffline: () => act(() => setOnline(false)),
   goOnline: () => act(() => setOnline(true)),
   linkFrom: (button) => firstArgument(Linking.openURL, button),
+  sharedText: async (button) =>
+    (await firstArgument(jest.spyOn(Share, 'share').mockResolvedValue({}), button)).message,
   backUp: async () => fileURLToPath(await firstArgument(shareAsync, 'Back up')),
 
   /** Starts the app, with whatever `prepare` has put on the phone. */
@@ -120,9 +122,20 @@ export const user = {
     await tap('Take photo');
     await user.seeButton('Remove photo');
   },
+  /** Opens a thumbnail full size, checks the photo, and closes it. */
   async seePhoto(size) {
-    const [photo] = await until('a photo', () => shown((node) => node.type === 'Image'));
-    expect(factsOf(photo.props.source.uri)).toEqual({ ...size, format: 'jpeg' });
+    const pictures = (folder) =>
+      until(`a picture from ${folder}`, () =>
+        shown((node) => node.type === 'Image' && node.props.source.uri.includes(`/${folder}/`)),
+      );
+    const { width, height } = factsOf((await pictures('thumbnails'))[0].props.source.uri);
+    expect(Math.max(width, height)).toBe(192);
+    await tap('Open photo');
+    expect(factsOf((await pictures('photos'))[0].props.source.uri)).toEqual({
+      ...size,
+      format: 'jpeg',
+    });
+    await tap('Close');
   },
   async pickDate(label, day) {
     await tap(label);

@@ -1,10 +1,17 @@
+import { textAfterKey } from '../../src/rules/keypad';
 import { callLink, smsLink, whatsAppLink } from '../../src/rules/links';
-import { convertTyped, parseMeasurement, parseMeasurementSet } from '../../src/rules/measurements';
+import {
+  convertTyped,
+  doubtAbout,
+  parseMeasurement,
+  parseNumbers,
+} from '../../src/rules/measurements';
 import { parseRupees } from '../../src/rules/money';
-import { parseOrder } from '../../src/rules/orders';
+import { parseSlip } from '../../src/rules/orders';
 import { normalizePhone, parsePhone } from '../../src/rules/phones';
 import { parseName, parseNotes } from '../../src/rules/text';
-import { orderForm } from '../support/shop';
+import { showMeasurement } from '../../src/utils/showMeasurements';
+import { orderForm, TODAY } from '../support/shop';
 
 function problemsOf(read) {
   try {
@@ -59,6 +66,8 @@ describe('money', () => {
     '3 000',
     'Rs 3000',
     'Rs. 3,000/-',
+    'Rs:3000',
+    '3000/',
     '۳۰۰۰',
     '٣٬٠٠٠',
     '3000.00',
@@ -110,21 +119,66 @@ describe('measurements', () => {
     ['401/2', 'in', 'notMeasurement'],
     ['1,000', 'cm', 'notMeasurement'],
     ['15.25', 'in', 'oneDecimal'],
-    ['15¼', 'in', 'oneDecimal'],
+    ['15.27', 'in', 'oneDecimal'],
+    ['15 1/3', 'in', 'oneDecimal'],
+    ['15¼', 'cm', 'oneDecimal'],
   ])('%s %s is refused as %s', (typed, unit, code) =>
     expect(() => parseMeasurement(typed, unit)).toThrow(code),
   );
 
+  test.each([
+    ['15¼', 15.25, '15¼'],
+    ['15 1/4', 15.25, '15¼'],
+    ['15-3/4', 15.75, '15¾'],
+    ['15⅛', 15.125, '15⅛'],
+    ['¾', 0.75, '¾'],
+    ['40.5', 40.5, '40½'],
+    ['40.3', 40.3, '40.3'],
+  ])('%s inches is stored as %d and shown as %s', (typed, value, shown) => {
+    expect([parseMeasurement(typed, 'in'), showMeasurement(value, 'in')]).toEqual([value, shown]);
+  });
+
+  test('15.25 inches is offered as 15¼, and centimetres stay decimal', () => {
+    expect(() => parseMeasurement('15.25', 'in')).toThrow(
+      expect.objectContaining({ details: { fraction: '15¼' } }),
+    );
+    expect(showMeasurement(40.5, 'cm')).toBe('40.5');
+  });
+
   test('one field must be filled', () => {
-    expect(
-      problemsOf(() => parseMeasurementSet({ garmentTypeId: 'frock', unit: 'in', chest: ' ' })),
-    ).toEqual({ length: 'fillOne' });
+    expect(problemsOf(() => parseNumbers({ unit: 'in', values: { chest: ' ' } }))).toEqual({
+      values: 'fillOne',
+    });
   });
 
   test('converting leaves alone what it cannot read', () => {
-    const converted = convertTyped({ unit: 'in', chest: '40', waist: 'abc', hip: '' }, 'cm');
-    expect(converted).toMatchObject({ unit: 'cm', chest: '101.6', waist: 'abc', hip: '' });
+    expect(
+      convertTyped({ unit: 'in', values: { chest: '40', waist: 'abc', hip: '' } }, 'cm'),
+    ).toEqual({
+      unit: 'cm',
+      values: { chest: '101.6', waist: 'abc', hip: '' },
+    });
   });
+
+  test.each([
+    ['4', 'in', undefined, 'unusual'],
+    ['140', 'in', undefined, 'unusual'],
+    ['102', 'cm', undefined, undefined],
+    ['42', 'in', { unit: 'in', values: { chest: 40 } }, undefined],
+    ['48', 'in', { unit: 'cm', values: { chest: 101.6 } }, 'farFromLast'],
+  ])('a chest of %s %s, after %j, raises the doubt %s', (typed, unit, saved, code) =>
+    expect(doubtAbout('chest', typed, unit, saved)?.code).toBe(code),
+  );
+
+  test.each([
+    ['40', '3', { isFresh: true }, '3'],
+    ['4', '3', {}, '43'],
+    ['18½', '¼', { isFresh: true }, '18¼'],
+    ['18', '½', { unit: 'cm' }, '18.5'],
+    ['18¼', 'erase', {}, '18'],
+  ])('%s and the key %s (%j) make %s', (text, key, state, result) =>
+    expect(textAfterKey(text, key, state)).toBe(result),
+  );
 });
 
 describe('text', () => {
@@ -159,19 +213,24 @@ describe('text', () => {
 describe('an order form', () => {
   test.each([
     [{ quantity: '۹۹' }, {}],
-    [{ quantity: '0' }, { quantity: 'quantity' }],
-    [{ quantity: '100' }, { quantity: 'quantity' }],
-    [{ quantity: '1.5' }, { quantity: 'quantity' }],
+    [{ quantity: '0' }, { 'lines.0.quantity': 'count' }],
+    [{ quantity: '100' }, { 'lines.0.quantity': 'count' }],
+    [{ lines: [{}, { quantity: '1.5' }] }, { 'lines.1.quantity': 'count' }],
     [{ deliveryDate: '2026-12-01' }, {}],
     [{ deliveryDate: '2026-11-30' }, { deliveryDate: 'deliveryBeforeOrder' }],
+    [{ orderDate: null, deliveryDate: '2027-01-05' }, { deliveryDate: 'deliveryBeforeOrder' }],
+    [{ orderDate: '2027-02-01', deliveryDate: '2027-02-02' }, {}],
     [{ deliveryDate: '2027-02-30' }, { deliveryDate: 'notDate' }],
-    [{ advancePaid: '3001' }, { advancePaid: 'advanceOverTotal' }],
+    [{ advance: '3001' }, { advance: 'advanceOverTotal' }],
+    [{ advance: '6000', lines: [{}, {}] }, {}],
     [
-      { customerId: null, garment: '', totalPrice: 'x' },
-      { customerId: 'chooseOne', garment: 'required', totalPrice: 'notRupees' },
+      { customerId: null, garment: '', price: 'x' },
+      { customerId: 'chooseOne', 'lines.0.garment': 'required', 'lines.0.price': 'notRupees' },
     ],
-    [{ photoUri: '../register.db' }, { photoUri: 'photoFailed' }],
+    [{ photoUri: '../register.db' }, { 'lines.0.photoUri': 'photoFailed' }],
   ])('%j has the problems %j', (changes, problems) => {
-    expect(problemsOf(() => parseOrder(orderForm('someone', changes)))).toEqual(problems);
+    expect(problemsOf(() => parseSlip(orderForm('someone', changes), { today: TODAY }))).toEqual(
+      problems,
+    );
   });
 });

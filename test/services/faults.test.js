@@ -2,18 +2,32 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import { dumpRegister } from '../../scripts/faults/audit';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
+import { handOverOf } from '../../scripts/sampleShop/slips';
 import { deleteCustomer, editCustomer } from '../../src/services/register/customers';
 import {
   addGarmentType,
   listGarmentTypes,
   removeGarmentType,
   renameGarmentType,
+  setGarmentLayout,
 } from '../../src/services/register/garmentTypes';
-import { saveMeasurementSet } from '../../src/services/register/measurementSets';
-import { deleteOrder, editOrder } from '../../src/services/register/orders';
-import { moveOrder, receivePayment } from '../../src/services/register/orderStatus';
+import {
+  deleteMeasurementSet,
+  listMeasurementSets,
+} from '../../src/services/register/measurementSets';
+import {
+  correctMeasurements,
+  deleteOrder,
+  editOrder,
+  setNewDate,
+  takeNewMeasurements,
+} from '../../src/services/register/orderEdits';
+import { giveDiscount, giveRefund } from '../../src/services/register/orderMoney';
+import { handOver, moveOrder } from '../../src/services/register/orderStatus';
+import { takeBack } from '../../src/services/register/payments';
 import { saveShop } from '../../src/services/register/shop';
 import { queueSupportMessage } from '../../src/services/register/supportMessages';
+import { undo } from '../../src/services/register/undo';
 import { openRegister } from '../../src/services/upgrade';
 import { failEachStatement } from '../support/fullDisk';
 import { openShop, orderForm, storePhoto } from '../support/shop';
@@ -25,16 +39,29 @@ const WRITES = {
   'edit a customer': ({ write, ali }) =>
     write(editCustomer, ali, { name: 'Ali', phone: '03007654321' }),
   'delete a customer': ({ write, ali }) => write(deleteCustomer, ali),
-  'save measurements': ({ write, ali }) =>
-    write(saveMeasurementSet, ali, { garmentTypeId: 'frock', unit: 'in', chest: '40' }),
-  'place an order': ({ order, ali }) => order(ali),
+  'change measurements': ({ measure, ali }) => measure(ali, { chest: '44' }),
+  'measure a new garment': ({ measure, ali }) => measure(ali, { chest: '44' }, { garment: 'Coat' }),
+  'delete measurements': ({ write, setId }) => write(deleteMeasurementSet, setId),
+  'book a slip': ({ slip, ali }) => slip(ali, { advance: 4000, lines: [{}, {}] }),
   'edit an order': ({ write, ali, pending }) =>
-    write(editOrder, pending, orderForm(ali, { quantity: '2' })),
-  'delete an order': ({ write, pending }) => write(deleteOrder, pending),
+    write(editOrder, pending, orderForm(ali, { price: 500 }), { refund: true }),
+  'set a new date': ({ write, pending }) => write(setNewDate, pending, '2027-02-01'),
+  'take new measurements': ({ write, pending }) => write(takeNewMeasurements, pending),
+  'correct measurements': ({ write, pending }) =>
+    write(correctMeasurements, pending, { unit: 'in', values: { hip: '9' }, styles: [] }),
+  'delete an order': ({ write, pending }) => write(deleteOrder, pending, 'givenBack'),
   'mark done': ({ write, pending }) => write(moveOrder, pending, 'done'),
   reopen: ({ write, done }) => write(moveOrder, done, 'reopened'),
-  'deliver with a payment': ({ write, done }) => write(moveOrder, done, 'delivered', '500'),
-  'receive a payment': ({ write, done }) => write(receivePayment, done, '500'),
+  undo: ({ write, undoSteps }) => write(undo, undoSteps),
+  'deliver with a payment and a discount': ({ write, done }) =>
+    write(handOver, handOverOf(done, 500, 'discount')),
+  'spread a payment': ({ pay, done, pending }) => pay([done, pending], 2500),
+  'take a payment back': ({ write }) => write(takeBack, 1),
+  'give a discount': ({ write, done }) =>
+    write(giveDiscount, done, { amount: 2500 }, { refund: true }),
+  'give a refund': ({ write, done }) => write(giveRefund, done, { amount: 500, lowersTotal: true }),
+  "choose a garment's fields": ({ write }) =>
+    write(setGarmentLayout, 'frock', { fields: ['hip'], styleSet: 'none' }),
   'add a garment type': ({ write }) => write(addGarmentType, { name: 'Abaya' }),
   'rename a garment type': ({ write }) => write(renameGarmentType, 'frock', { name: 'Gown' }),
   'remove a garment type': ({ write }) => write(removeGarmentType, 'frock'),
@@ -46,14 +73,17 @@ test.each(Object.keys(WRITES))(
   async (name) => {
     const shop = await openShop();
     const ali = await shop.customer({ photoUri: await storePhoto() });
+    await shop.measure(ali, { chest: '40' });
     const [pending, done] = [
       await shop.order(ali, { photoUri: await storePhoto() }),
       await shop.order(ali),
     ];
-    await shop.write(moveOrder, done, 'done');
+    await shop.measure(ali, { chest: '42' });
+    const undoSteps = await shop.write(moveOrder, done, 'done');
+    const [{ id: setId }] = await shop.query(listMeasurementSets, ali);
     const before = await shop.query(dumpRegister);
     const failures = await failEachStatement(
-      () => WRITES[name]({ ...shop, ali, pending, done }),
+      () => WRITES[name]({ ...shop, ali, pending, done, setId, undoSteps }),
       async () => expect(await shop.query(dumpRegister)).toEqual(before),
     );
     expect(failures).toBeGreaterThanOrEqual(3);
@@ -77,7 +107,7 @@ test('a first start that fails part-way is finished by the next', async () => {
     async () => (register = await openRegister()),
     () => {},
   );
-  expect(await register.query(listGarmentTypes)).toHaveLength(10);
+  expect(await register.query(listGarmentTypes)).toHaveLength(11);
 });
 
 describe('a database that cannot be opened is left exactly as it was', () => {

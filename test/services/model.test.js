@@ -1,95 +1,102 @@
 import * as fc from 'fast-check';
+import { wordsIn } from '../../scripts/drive/steps';
 import { auditRegister } from '../../scripts/faults/audit';
+import { balanceOf } from '../../src/rules/money';
+import { FieldProblems, Problem } from '../../src/rules/problems';
+import { messageText } from '../../src/services/documents/messages';
+import { orderTable } from '../../src/services/documents/orderTable';
+import { receipt } from '../../src/services/documents/receipt';
+import { getAccounts, listMonthReceipts, listTakings } from '../../src/services/register/accounts';
+import { deleteOrder, editOrder } from '../../src/services/register/orderEdits';
 import { listOrders } from '../../src/services/register/orderLists';
-import { deleteOrder, editOrder } from '../../src/services/register/orders';
-import { moveOrder, receivePayment } from '../../src/services/register/orderStatus';
+import {
+  giveDiscount,
+  giveRefund,
+  listOwing,
+  receivePayment,
+} from '../../src/services/register/orderMoney';
+import { requireOrder } from '../../src/services/register/orderRecord';
+import { handOver, moveOrder } from '../../src/services/register/orderStatus';
+import { listStanding, takeBack } from '../../src/services/register/payments';
+import { bookSlip, getReceipt } from '../../src/services/register/slips';
+import { undo } from '../../src/services/register/undo';
+import { sumOf } from '../../src/utils/collections';
+import { dayOf } from '../../src/utils/days';
+import { LedgerModel } from '../support/ledgerModel';
 import { newPhone } from '../support/setUp';
-import { openShop, orderForm, TODAY } from '../support/shop';
+import { openShop, orderForm, SHOP_PROFILE, TODAY } from '../support/shop';
 
-const TOTAL = 3000;
 const DAYS = ['2027-01-02', '2027-01-05', TODAY, '2027-01-07', '2027-01-13', '2027-01-14'];
+const QUANTITY = 2;
+const KINDS =
+  'book book edit edit pay payAll takeBack refund discount done done done reopened handOver handOver handOver undo undo delete';
 
 const action = fc.record({
-  kind: fc.constantFrom(
-    'create',
-    'create',
-    'edit',
-    'pay',
-    'done',
-    'done',
-    'reopened',
-    'delivered',
-    'delivered',
-    'delete',
-  ),
+  kind: fc.constantFrom(...KINDS.split(' ')),
   target: fc.nat(2),
   deliveryDate: fc.constantFrom(...DAYS),
-  amount: fc.constantFrom(0, 1000, 2000),
-  status: fc.constantFrom(undefined, undefined, 'pending', 'done', 'delivered'),
+  prices: fc.array(fc.constantFrom(3000, 3000, 1500, 5000, 0), { minLength: 1, maxLength: 3 }),
+  amount: fc.constantFrom(0, 500, 1000, 2000, 4000),
+  status: fc.constantFrom(undefined, undefined, 'pending', 'done'),
+  share: fc.constantFrom('all', 'part', 'nothing', 'discount'),
+  fate: fc.constantFrom('kept', 'givenBack'),
+  takesOne: fc.boolean(),
+  keepsAdvance: fc.boolean(),
+  lowersTotal: fc.boolean(),
 });
 
-function pay(order, amount) {
-  if (amount === 0 || order.advancePaid + amount > TOTAL) return false;
-  order.advancePaid += amount;
-  order.types.push('paid');
-  return true;
-}
+const ANSWERS = { refund: true, wasReceived: false, keepsDiscount: true };
 
-function stand(order, status, now) {
-  if (status === order.status) return;
-  if (status === 'pending') order.completedAt = null;
-  else if (order.status === 'pending') order.completedAt = now;
-  Object.assign(order, { status, deliveredAt: status === 'delivered' ? now : null });
-}
-
-/** Applies an action to the model of an order, and returns whether the register should accept it. */
-function predict(order, { kind, deliveryDate, amount, status = order.status }, now) {
-  if (kind === 'delete') return (order.isDeleted = true);
-  if (order.isDeleted) return false;
-  if (kind === 'pay') return pay(order, amount);
-  if (kind === 'edit') {
-    if (status !== order.status && order.status !== 'delivered') return false;
-    if (
-      deliveryDate !== order.deliveryDate ||
-      amount !== order.advancePaid ||
-      status !== order.status
-    )
-      order.types.push('edited');
-    stand(Object.assign(order, { deliveryDate, advancePaid: amount }), status, now);
-    return true;
-  }
-  const [from, to] = {
-    done: ['pending', 'done'],
-    reopened: ['done', 'pending'],
-    delivered: ['done', 'delivered'],
-  }[kind];
-  if (order.status !== from) return order.status === to;
-  if (kind === 'delivered' && amount > 0 && !pay(order, amount)) return false;
-  stand(order, to, now);
-  order.types.push(kind);
-  return true;
-}
-
-function perform(shop, customerId, id, { kind, deliveryDate, amount, status }) {
-  if (kind === 'delete') return shop.write(deleteOrder, id);
-  if (kind === 'pay') return shop.write(receivePayment, id, amount);
-  if (kind === 'edit')
-    return shop.write(
-      editOrder,
+/** Each runs inside its own transaction, so that actions can be started without waiting. */
+const servicesFor = (customerId) => ({
+  book: (tx, id, { prices, amount, deliveryDate }) =>
+    bookSlip(
+      tx,
+      orderForm(customerId, {
+        deliveryDate,
+        advance: amount,
+        quantity: QUANTITY,
+        lines: prices.map((price) => ({ price })),
+      }),
+    ),
+  done: (tx, id) => moveOrder(tx, id, 'done'),
+  reopened: (tx, id) => moveOrder(tx, id, 'reopened'),
+  handOver: (tx, id, { takesOne, ...typed }) =>
+    handOver(tx, { ...typed, lines: [{ id, ...(takesOne && { pieces: 1 }) }] }),
+  pay: (tx, id, { amount }) => receivePayment(tx, [id], { share: 'part', amount }),
+  payAll: async (tx, id, { amount }) =>
+    receivePayment(
+      tx,
+      (await listOwing(tx.sql, customerId)).map((order) => order.id),
+      { share: 'part', amount },
+    ),
+  async takeBack(tx, id) {
+    await requireOrder(tx.sql, id);
+    const [last] = await listStanding(tx.sql, 'orderId = $id', { id });
+    await takeBack(tx, last?.receiptNo);
+  },
+  refund: giveRefund,
+  discount: (tx, id, typed) => giveDiscount(tx, id, typed, ANSWERS),
+  async edit(tx, id, { prices: [price], amount, keepsAdvance, deliveryDate, status }) {
+    const advance = keepsAdvance ? (await requireOrder(tx.sql, id)).advance : amount;
+    await editOrder(
+      tx,
       id,
-      orderForm(customerId, { deliveryDate, advancePaid: amount, status }),
+      orderForm(customerId, { price, advance, deliveryDate, status, quantity: QUANTITY }),
+      ANSWERS,
     );
-  return shop.write(moveOrder, id, kind, kind === 'delivered' && amount > 0 ? amount : null);
-}
+  },
+  delete: (tx, id, { fate }) => deleteOrder(tx, id, fate),
+});
 
-async function expectAgreement(shop, orders) {
-  const ids = (list) => list.map((order) => order.id);
+const numbers = (list) => list.map((order) => order.no ?? order.orderNo);
+
+async function expectListsAgree(shop, model) {
+  const { orders } = model;
   const byDate = [...orders].sort((a, b) => a.deliveryDate.localeCompare(b.deliveryDate));
-  const pending = byDate.filter((order) => order.status === 'pending');
-  const completed = byDate.filter((order) => order.status !== 'pending');
-  const ready = orders
-    .filter((order) => order.status === 'done')
-    .sort((a, b) => a.completedAt - b.completedAt);
+  const inStatus = (...statuses) => byDate.filter((order) => statuses.includes(order.status));
+  const [pending, completed] = [inStatus('pending'), inStatus('done', 'delivered')];
+  const ready = inStatus('done').sort((a, b) => b.completedAt - a.completedAt || b.no - a.no);
   const on = (day, list) => list.filter((order) => order.deliveryDate === day);
   const overdue = pending.filter((order) => order.deliveryDate < TODAY);
 
@@ -99,78 +106,141 @@ async function expectAgreement(shop, orders) {
     pending: pending.length,
     completed: completed.length,
     ready: ready.length,
-    toCollect: ready.reduce((sum, order) => sum + TOTAL - order.advancePaid, 0),
+    longWaits: 0,
+    toCollect: sumOf(ready, model.balance),
+    owedAfterDelivery: sumOf(inStatus('delivered'), model.balance),
     dueToday: on(TODAY, pending).length,
     doneToday: on(TODAY, completed).length,
     overdue: overdue.length,
   });
-  expect([rows.dueToday, rows.overdue, rows.ready].map(ids)).toEqual(
-    [on(TODAY, pending), overdue, ready].map(ids),
+  expect([rows.dueToday, rows.overdue, rows.ready].map(numbers)).toEqual(
+    [on(TODAY, pending), overdue, ready].map(numbers),
   );
-  expect(week.map(({ count }) => count)).toEqual([
-    on('2027-01-07', pending).length,
-    0,
-    0,
-    0,
-    0,
-    0,
-    on('2027-01-13', pending).length,
-  ]);
-  expect(ids((await shop.query(listOrders, { filter: 'pending' })).rows)).toEqual(ids(pending));
-  expect(ids((await shop.query(listOrders, { filter: 'done' })).rows)).toEqual(ids(completed));
-  for (const { types, ...order } of orders) {
-    expect(await shop.orderById(order.id)).toMatchObject({
-      ...order,
-      events: types.map((type) => ({ type })),
-    });
+  expect(week.map(({ pieces }) => pieces)).toEqual(
+    week.map(({ day }) => on(day, pending).length * QUANTITY),
+  );
+  for (const [filter, expected] of Object.entries({
+    pending,
+    done: completed,
+    ready: inStatus('done'),
+  })) {
+    const found = (await shop.query(listOrders, { filter, size: 999 })).rows;
+    expect(found.map((row) => [row.orderNo, balanceOf(row)])).toEqual(
+      expected.map((order) => [order.no, model.balance(order)]),
+    );
   }
 }
 
-test('counts, lists, timestamps and timelines agree with a model, also when actions overlap', async () => {
+async function expectAccountsAgree(shop, model, today) {
+  const takenOn = (day) =>
+    sumOf(
+      model.standing((payment) => payment.day.startsWith(day)),
+      ({ amount }) => amount,
+    );
+  const accounts = await shop.query(getAccounts, { today, debtors: 5 });
+  const owed = sumOf(
+    model.orders.filter(({ status }) => status === 'delivered'),
+    model.balance,
+  );
+  expect(accounts).toMatchObject({
+    receivedToday: takenOn(today),
+    owed,
+    debtors: owed ? [{ owed }] : [],
+  });
+  expect(accounts.months.at(-1).amount).toBe(takenOn('2027-01'));
+  const receipts = await shop.query(listMonthReceipts, '2027-01', -1);
+  expect(sumOf(receipts, ({ amount }) => amount)).toBe(takenOn('2027-01'));
+  for (const { day, amount } of await shop.query(listTakings, '2027-01'))
+    expect(amount).toBe(takenOn(day));
+}
+
+async function expectOrderAgrees(shop, model, order, id) {
+  const {
+    total: totalPrice,
+    discount,
+    status,
+    completedAt,
+    deliveredAt,
+    taken: piecesTaken,
+  } = order;
+  const page = await shop.orderById(id);
+  expect(page).toMatchObject({
+    totalPrice,
+    discount,
+    status,
+    completedAt,
+    deliveredAt,
+    piecesTaken,
+    advancePaid: model.received(order),
+    advance: model.advance(order),
+  });
+  const mates = model.orders.filter(({ slip }) => slip === order.slip);
+  expect(numbers(page.linked)).toEqual(numbers(mates.filter((mate) => mate !== order)));
+
+  const context = { t: wordsIn('en'), language: 'en', shop: SHOP_PROFILE, today: TODAY };
+  const slip = await shop.query(getReceipt, id);
+  const balance = sumOf(mates, model.balance);
+  expect(sumOf(slip.payments, ({ amount }) => amount)).toBe(sumOf(mates, model.received));
+  if (balance === 0) return;
+  const rupees = `Rs ${balance.toLocaleString('en')}`;
+  expect(receipt(context, slip).source).toMatch(
+    new RegExp(`Balance</span>\\s*<span class="large">${rupees}<`),
+  );
+  expect(messageText(context, 'booked', { ...slip, name: 'Ali' })).toContain(
+    `The balance is ${rupees}.`,
+  );
+  const amounts = [sumOf(mates, (mate) => mate.total), sumOf(mates, model.received), balance];
+  const totals = orderTable(context, slip.orders, '')[0].source.match(/<tfoot>.*/s)[0];
+  expect(totals.match(/(?<="amount">)[\d,]+/g)).toEqual(
+    amounts.map((amount) => amount.toLocaleString('en')),
+  );
+}
+
+test('orders, slips and money agree with a model everywhere, also when actions overlap', async () => {
   const batches = fc.array(fc.array(action, { minLength: 1, maxLength: 5 }), {
-    minLength: 8,
+    minLength: 10,
     maxLength: 20,
   });
+  const accepted = new Set();
   const property = fc.asyncProperty(batches, async (plan) => {
     newPhone();
     const shop = await openShop();
     await shop.register.hold((sql) => sql.exec('PRAGMA synchronous = OFF'));
-    const customerId = await shop.customer();
-    const orders = [];
+    const services = servicesFor(await shop.customer());
+    const model = new LedgerModel();
+    const ids = [];
+    let undoSteps = null;
+    async function perform(tx, step) {
+      const result = await (step.kind === 'undo'
+        ? undo(tx, undoSteps)
+        : services[step.kind](tx, ids[step.no - 1], step));
+      if (step.kind === 'book') ids.push(...result);
+      undoSteps = result;
+    }
     for (const batch of plan) {
-      shop.clock.now += 60_000;
-      const known = orders.slice(-3);
-      const running = batch.map(async (step) => {
-        const order = known[step.target];
-        if (step.kind === 'create' || !order) {
-          const { deliveryDate, amount: advancePaid } = step;
-          const id = await shop.order(customerId, { deliveryDate, advancePaid });
-          orders.push({
-            id,
-            deliveryDate,
-            advancePaid,
-            status: 'pending',
-            completedAt: null,
-            deliveredAt: null,
-            types: ['placed'],
-          });
-        } else {
-          const isAllowed = predict(order, step, shop.clock.now);
-          const outcome = await perform(shop, customerId, order.id, step).then(
-            () => 'accepted',
-            (error) => error.code,
-          );
-          expect(outcome).toMatch(isAllowed ? 'accepted' : /^(moveRefused|recordGone|payment)/);
-        }
+      shop.clock.now += 4 * 3_600_000;
+      const today = dayOf(shop.clock.now);
+      const running = batch.map(async (drawn) => {
+        const no = model.state.orders.length - drawn.target;
+        const isPossible = no > 0 && (drawn.kind !== 'undo' || model.state.undo);
+        const kind = isPossible ? drawn.kind : 'book';
+        const step = { ...drawn, kind, no: ['book', 'payAll', 'undo'].includes(kind) ? null : no };
+        const isAllowed = model.apply(step, shop.clock.now, today);
+        const outcome = await shop.write(perform, step).then(
+          () => accepted.add(kind) && true,
+          (error) => (error instanceof Problem || error instanceof FieldProblems ? false : error),
+        );
+        expect([step, outcome]).toEqual([step, isAllowed]);
       });
       await Promise.all(running);
-      await expectAgreement(
-        shop,
-        orders.filter((order) => !order.isDeleted),
-      );
+      await expectListsAgree(shop, model);
+      await expectAccountsAgree(shop, model, today);
+      for (const order of model.orders.slice(-4))
+        await expectOrderAgrees(shop, model, order, ids[order.no - 1]);
     }
     await shop.query(auditRegister);
     await shop.register.close();
   });
   await fc.assert(property, { seed: 20270106, numRuns: 60 });
+  expect(accepted).toEqual(new Set(KINDS.split(' ')));
 });

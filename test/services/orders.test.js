@@ -1,5 +1,10 @@
+import { wordsIn } from '../../scripts/drive/steps';
+import { handOverOf } from '../../scripts/sampleShop/slips';
+import { ownField } from '../../src/rules/garments';
+import { priceOf } from '../../src/rules/orders';
 import { PHOTO_FOLDER } from '../../src/rules/photos';
 import { listFiles } from '../../src/services/device/files';
+import { cuttingText } from '../../src/services/documents/cuttingSlip';
 import {
   deleteCustomer,
   editCustomer,
@@ -8,16 +13,26 @@ import {
 import { deleteDraft, storeDraft } from '../../src/services/register/drafts';
 import {
   addGarmentType,
+  listGarmentChoices,
   listGarmentTypes,
   removeGarmentType,
   renameGarmentType,
+  setGarmentLayout,
 } from '../../src/services/register/garmentTypes';
 import {
+  deleteMeasurementSet,
   listMeasurementSets,
-  saveMeasurementSet,
+  listVersions,
 } from '../../src/services/register/measurementSets';
-import { deleteOrder, editOrder } from '../../src/services/register/orders';
-import { moveOrder, receivePayment } from '../../src/services/register/orderStatus';
+import {
+  correctMeasurements,
+  deleteOrder,
+  editOrder,
+  takeNewMeasurements,
+} from '../../src/services/register/orderEdits';
+import { giveDiscount } from '../../src/services/register/orderMoney';
+import { handOver, moveOrder } from '../../src/services/register/orderStatus';
+import { showGarment } from '../../src/utils/show';
 import { openShop, orderForm, storePhoto } from '../support/shop';
 
 let shop;
@@ -27,13 +42,14 @@ beforeEach(async () => {
   ali = await shop.customer();
 });
 
-const measure = (chest, garmentTypeId = 'kurta-pajama') =>
-  shop.write(saveMeasurementSet, ali, { garmentTypeId, unit: 'in', chest, notes: 'Loose' });
-const edit = (id, changes) => shop.write(editOrder, id, orderForm(ali, changes));
+const measure = (chest, garment = 'Kurta pajama') =>
+  shop.measure(ali, { chest }, { garment, notes: 'Loose' });
+const edit = (id, changes, answers) =>
+  shop.write(editOrder, id, orderForm(ali, { measurements: 'keep', ...changes }), answers);
 const eventsOf = async (id) => (await shop.orderById(id)).events;
 
 test('an order number is never used twice', async () => {
-  await shop.write(deleteOrder, await shop.order(ali));
+  await shop.write(deleteOrder, await shop.order(ali), 'kept');
   expect((await shop.orderById(await shop.order(ali))).orderNo).toBe(2);
 });
 
@@ -59,7 +75,7 @@ test('a done entry keeps the date promised then, and the local day at 02:00', as
 
 test('an edit records what changed, and one that changes nothing is not recorded', async () => {
   const id = await shop.order(ali);
-  await edit(id, { totalPrice: 'Rs 3,000', garment: 'کرتا پاجامہ' });
+  await edit(id, { price: 'Rs 3,000', garment: 'کرتا پاجامہ' });
   await edit(id, { deliveryDate: '2027-01-09', notes: 'Blue' });
   expect((await eventsOf(id)).map((event) => event.note.changes)).toEqual([
     undefined,
@@ -70,11 +86,12 @@ test('an edit records what changed, and one that changes nothing is not recorded
 test('a repeated delivery takes the money once', async () => {
   const id = await shop.order(ali);
   await shop.write(moveOrder, id, 'done');
-  expect(
-    await Promise.all([1, 2].map(() => shop.write(moveOrder, id, 'delivered', '500'))),
-  ).toEqual([true, false]);
-  await expect(shop.write(receivePayment, id, '1501')).rejects.toThrow('paymentOverBalance');
-  expect(await shop.query(getCustomerStake, ali)).toEqual({ orders: 1, owed: 1500 });
+  const outcomes = await Promise.all([1, 2].map(() => shop.write(handOver, handOverOf(id, '500'))));
+  expect(outcomes.map(Boolean)).toEqual([true, false]);
+  await expect(shop.pay(id, '1501')).rejects.toMatchObject({
+    fields: { amount: { code: 'paymentOverBalance' } },
+  });
+  expect(await shop.query(getCustomerStake, ali)).toEqual({ orders: 1, owed: 1500, held: 0 });
 });
 
 describe("an order's measurements", () => {
@@ -101,18 +118,77 @@ describe("an order's measurements", () => {
     await measure('40');
     const id = await shop.order(ali);
     await measure('42');
-    await edit(id, { totalPrice: '4000' });
+    await edit(id, { price: '4000' });
     expect(await chestOf(id)).toBe(40);
     await edit(id, { measurements: 'kurta-pajama' });
     expect(await chestOf(id)).toBe(42);
     expect(await shop.query(listMeasurementSets, ali)).toHaveLength(1);
+  });
+
+  test.each([
+    ['keep', 40],
+    ['matching', 44],
+  ])(
+    'are asked about when the garment or the customer changes, and %s gives %d',
+    async (answer, chest) => {
+      const sana = await shop.customer({ name: 'Sana' });
+      await measure('40');
+      await measure('44', 'Sherwani');
+      await shop.measure(sana, { chest: '44' });
+      for (const changes of [{ garment: 'Sherwani' }, { customerId: sana }]) {
+        const id = await shop.order(ali);
+        await expect(edit(id, changes)).rejects.toMatchObject({
+          code: 'whichMeasurements',
+          details: { kept: { values: { chest: 40 } }, other: { values: { chest: 44 } } },
+        });
+        await edit(id, changes, { whichMeasurements: answer });
+        expect(await chestOf(id)).toBe(chest);
+      }
+    },
+  );
+
+  test('say when the customer has been measured since, and take the new numbers on request', async () => {
+    await measure('40');
+    const id = await shop.order(ali);
+    await shop.write(correctMeasurements, id, {
+      unit: 'in',
+      values: { chest: '40¼' },
+      notes: 'Loose',
+      styles: [],
+    });
+    expect(await shop.orderById(id)).toMatchObject({
+      newerSet: null,
+      measurementSnapshot: { values: { chest: 40.25 } },
+    });
+    shop.clock.now += 1000;
+    await measure('42');
+    expect((await shop.orderById(id)).newerSet.values).toEqual({ chest: 42 });
+    await shop.write(takeNewMeasurements, id);
+    expect([await chestOf(id), (await shop.orderById(id)).newerSet]).toEqual([42, null]);
+  });
+
+  test('keep their own labels and styles, whatever happens to the type and the set', async () => {
+    const field = ownField('Cuff no. 2');
+    await shop.write(setGarmentLayout, 'kurta-pajama', {
+      fields: [field, 'chest'],
+      styleSet: 'gents',
+    });
+    await shop.measure(ali, { [field]: '9' }, { styles: ['collar.band'] });
+    const ids = await shop.slip(ali, { lines: [{}, { styles: ['collar.collar'] }] });
+    await shop.write(setGarmentLayout, 'kurta-pajama', { fields: ['hip'], styleSet: 'none' });
+    await shop.write(deleteMeasurementSet, (await shop.query(listMeasurementSets, ali))[0].id);
+    const [first, second] = await Promise.all(ids.map(shop.orderById));
+    expect(cuttingText({ t: wordsIn('en'), language: 'en' }, first)).toBe(
+      '#1 Ali Raza\n1 × Kurta pajama\nWednesday 6 January\nInches\nCuff no. 2: 9\nNeck: Band',
+    );
+    expect(second.styles).toEqual(['collar.collar']);
   });
 });
 
 test('renaming or removing a garment type loses no order and no measurements', async () => {
   await measure('40');
   const id = await shop.order(ali);
-  await shop.write(renameGarmentType, 'kurta-pajama', { name: 'Kurta' });
+  await shop.write(renameGarmentType, 'kurta-pajama', { name: 'Kurta' }, 'en');
   await shop.write(removeGarmentType, 'kurta-pajama');
   await edit(id, {});
   expect(await shop.orderById(id)).toMatchObject({
@@ -123,7 +199,7 @@ test('renaming or removing a garment type loses no order and no measurements', a
     { garmentName: 'Kurta', values: { chest: 40 } },
   ]);
   await shop.write(addGarmentType, { name: 'kurta' });
-  expect((await shop.query(listGarmentTypes)).filter((type) => !type.isRemoved)).toHaveLength(10);
+  expect((await shop.query(listGarmentTypes)).filter((type) => !type.isRemoved)).toHaveLength(11);
   await expect(shop.write(addGarmentType, { name: 'فراک' })).rejects.toMatchObject({
     fields: { name: { code: 'garmentExists' } },
   });
@@ -149,4 +225,72 @@ test('a photo goes when it is replaced, abandoned or its record is deleted, and 
   expect((await listFiles(PHOTO_FOLDER)).sort()).toEqual([second, design].sort());
   await shop.write(deleteCustomer, ali);
   expect(await listFiles(PHOTO_FOLDER)).toEqual([]);
+});
+
+test("a set's date moves, and a version is kept, only with a change", async () => {
+  await measure('40');
+  const { now } = shop.clock;
+  for (const chest of ['40.0', '41', '41']) {
+    shop.clock.now += 1000;
+    await measure(chest);
+  }
+  const [set] = await shop.query(listMeasurementSets, ali);
+  expect(set.updatedAt).toBe(now + 2000);
+  expect(await shop.query(listVersions, set.id)).toMatchObject([
+    { values: { chest: 40 }, updatedAt: now },
+  ]);
+});
+
+test('any garment is measured under its own name, and leaves the other sets alone', async () => {
+  await measure('40');
+  await measure('44', 'Coat');
+  const id = await shop.order(ali, { garment: 'coat' });
+  expect((await shop.orderById(id)).measurementSnapshot).toMatchObject({
+    garmentName: 'Coat',
+    values: { chest: 44 },
+  });
+  expect((await shop.query(listMeasurementSets, ali)).map(({ values }) => values.chest)).toEqual([
+    40, 44,
+  ]);
+});
+
+test.each([
+  ['SHALWAR KAMEEZ', 'en', ['SHALWAR KAMEEZ', 'SHALWAR KAMEEZ']],
+  ['Shalwarkameez', 'en', ['Shalwarkameez', 'Shalwarkameez']],
+  ['شلوار قمیض', 'en', ['شلوار قمیض', 'شلوار قمیض']],
+  ['Shalwar kameez', 'ur', ['Shalwar kameez', 'Shalwar kameez']],
+  ['شلوار قمیض', 'ur', ['Shalwar kameez', 'شلوار قمیض']],
+])('a preset renamed to %s in %s shows as %j', async (name, language, shown) => {
+  await shop.write(renameGarmentType, 'shalwar-kameez', { name }, language);
+  const [type] = await shop.query(listGarmentTypes);
+  expect(['en', 'ur'].map((reader) => showGarment(reader, type.name))).toEqual(shown);
+  expect((await shop.orderById(await shop.order(ali, { garment: name }))).garmentTypeId).toBe(
+    type.id,
+  );
+});
+
+test("the most used garments come first, each with its last order's rate before any discount", async () => {
+  await shop.order(ali, { garment: 'Frock', price: 9000 });
+  const last = await shop.order(ali, { garment: 'Frock', quantity: 3, price: 5000 });
+  await shop.write(giveDiscount, last, { amount: 500 });
+  await shop.order(ali, { garment: 'Frock', price: 200, advance: 0, altersId: last });
+  await shop.order(ali, { garment: 'Maxi', price: '', advance: '' });
+  const types = await shop.query(listGarmentChoices);
+  expect(types.slice(0, 3).map(({ id }) => id)).toEqual(['frock', 'maxi', 'shalwar-kameez']);
+  const price = (garment, quantity) => priceOf({ garment, quantity, price: null }, types);
+  expect([price('Frock', '3'), price('فراک', '6'), price('Maxi', '1')]).toEqual([
+    '5000',
+    '10000',
+    '',
+  ]);
+});
+
+test('a shop that never taps Delivered sees the newest first, and its long waits as a count', async () => {
+  const { now } = shop.clock;
+  for (const daysAgo of [1800, 31, 30, 0]) {
+    shop.clock.now = now - daysAgo * 86_400_000;
+    await shop.write(moveOrder, await shop.order(ali), 'done');
+  }
+  const { rows, counts } = await shop.dashboard();
+  expect([rows.ready.map(({ orderNo }) => orderNo), counts.longWaits]).toEqual([[4, 3, 2, 1], 2]);
 });

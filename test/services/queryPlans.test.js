@@ -1,12 +1,20 @@
 import { sqliteProbe } from '../../scripts/node/expoSqlite';
 import { fillShop } from '../../scripts/sampleShop';
 import { seededRandom } from '../../scripts/sampleShop/random';
+import { getAccounts, listReceipts, listTakings } from '../../src/services/register/accounts';
+import { getCustomerPage } from '../../src/services/register/customerPage';
 import { listCustomers, listSharingPhone } from '../../src/services/register/customers';
+import { listGarmentChoices } from '../../src/services/register/garmentTypes';
+import { listVersions } from '../../src/services/register/measurementSets';
 import { listOrders } from '../../src/services/register/orderLists';
-import { getOrderWithTimeline } from '../../src/services/register/orders';
+import { getOrderPage } from '../../src/services/register/orderPage';
+import { listAlsoReady } from '../../src/services/register/orderStatus';
+import { listReceipt } from '../../src/services/register/payments';
+import { getLoads, getReceipt } from '../../src/services/register/slips';
 import { openShop, TODAY } from '../support/shop';
 
-const LARGE_TABLE_SCAN = /^SCAN (orders|customer|orderEvent|measurementSet)\b/;
+const LARGE_TABLE_SCAN =
+  /^SCAN (orders|mate|last|customer|customerWord|orderEvent|measurementSet|measurementVersion|payment|takings|debt)\b/;
 
 let shop;
 beforeEach(async () => {
@@ -33,17 +41,39 @@ test('the Dashboard scans only the index of orders that are ready', async () => 
   ]);
 });
 
-test('an order, a day, a customer and a shared phone are looked up without any scan', async () => {
-  const steps = await planOf(async () => {
-    await shop.query(
-      getOrderWithTimeline,
-      (await shop.query(listOrders, { filter: 'pending', from: TODAY, to: TODAY })).rows[0]?.id ??
-        '',
-    );
-    await shop.query(listOrders, { customerId: 'someone' });
-    await shop.query(listSharingPhone, { phone: '03001234567' });
-  });
-  expect(scansIn(steps)).toEqual([]);
+test('every page and dialog is looked up without any scan', async () => {
+  const { id, customerId } = await shop.query((sql) =>
+    sql.first('SELECT * FROM orders WHERE slipNo'),
+  );
+  const lookups = [
+    [getOrderPage, { id }],
+    [getReceipt, id],
+    [listAlsoReady, id],
+    [listReceipt, 1],
+    [getLoads, { from: TODAY, to: TODAY }],
+    [getCustomerPage, customerId],
+    [listVersions, 'some set'],
+    [listOrders, { filter: 'pending', from: TODAY, to: TODAY }],
+    [listOrders, { customerId }],
+    [listOrders, { onlyId: id }],
+    [listSharingPhone, { phone: '03001234567' }],
+    [listTakings, '2027-01'],
+    [listReceipts, { from: TODAY, limit: 5 }],
+  ];
+  for (const [find, input] of lookups)
+    expect([find.name, scansIn(await planOf(() => shop.query(find, input)))]).toEqual([
+      find.name,
+      [],
+    ]);
+});
+
+test('Accounts and the order form read only the end of an index', async () => {
+  expect(
+    scansIn(await planOf(() => shop.query(getAccounts, { today: TODAY, debtors: 5 }))),
+  ).toEqual(['SCAN debt USING INDEX debtsBySize']);
+  expect(scansIn(await planOf(() => shop.query(listGarmentChoices)))).toEqual([
+    'SCAN orders USING INDEX sqlite_autoindex_orders_2',
+  ]);
 });
 
 test.each([
@@ -52,6 +82,7 @@ test.each([
   ['customers by phone', listCustomers, { searchText: '+92300' }],
   ['all orders', listOrders, { latestFirst: true }],
   ['pending orders', listOrders, { filter: 'pending' }],
+  ['ready orders', listOrders, { filter: 'ready' }],
   ['done orders', listOrders, { filter: 'done', latestFirst: true }],
   ['orders by a common phone', listOrders, { searchText: '03' }],
   ['orders by a rare name', listOrders, { searchText: 'raza' }],

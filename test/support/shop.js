@@ -1,29 +1,34 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { dumpRegister } from '../../scripts/faults/audit';
 import { pathOf, restoreFrom } from '../../scripts/node/restoreFrom';
+import { handOverOf, slipOf } from '../../scripts/sampleShop/slips';
 import { PHOTO_FOLDER } from '../../src/rules/photos';
 import { makeBackup } from '../../src/services/backup/backUp';
 import { writeFile } from '../../src/services/device/files';
 import { addCustomer } from '../../src/services/register/customers';
 import { getDashboard } from '../../src/services/register/dashboard';
-import { bookOrder, getOrderWithTimeline } from '../../src/services/register/orders';
+import { saveMeasurementSet } from '../../src/services/register/measurementSets';
+import { receivePayment } from '../../src/services/register/orderMoney';
+import { getOrderPage } from '../../src/services/register/orderPage';
+import { handOver, moveOrder } from '../../src/services/register/orderStatus';
 import { saveShop } from '../../src/services/register/shop';
+import { bookSlip } from '../../src/services/register/slips';
 import { openRegister } from '../../src/services/upgrade';
 
 export const TODAY = '2027-01-06';
 
 export const SHOP_PROFILE = { name: 'Madina Tailors', language: 'en', defaultUnit: 'in' };
 
-export const orderForm = (customerId, changes) => ({
-  customerId,
-  garment: 'Kurta pajama',
-  quantity: '1',
-  orderDate: '2026-12-01',
-  deliveryDate: TODAY,
-  totalPrice: '3000',
-  advancePaid: '1000',
-  ...changes,
-});
+export const orderForm = (customerId, changes) =>
+  slipOf({
+    customerId,
+    garment: 'Kurta pajama',
+    orderDate: '2026-12-01',
+    deliveryDate: TODAY,
+    price: '3000',
+    advance: '1000',
+    ...changes,
+  });
 
 export const JPEG_END = Buffer.from([0xff, 0xd9]);
 
@@ -49,11 +54,24 @@ export async function openShop(name = SHOP_PROFILE.name) {
     query,
     customer: (changes) =>
       write(addCustomer, { name: 'Ali Raza', phone: '03001234567', ...changes }),
-    order: (customerId, changes) => write(bookOrder, orderForm(customerId, changes)),
+    slip: (customerId, changes) => write(bookSlip, orderForm(customerId, changes)),
+    order: async (customerId, changes) =>
+      (await write(bookSlip, orderForm(customerId, changes)))[0],
+    pay: (id, amount) => write(receivePayment, [id].flat(), { share: 'part', amount }),
+    /** Marks an order done if it is not, and hands it over. */
+    deliver: (id, ...received) =>
+      write(moveOrder, id, 'done').then(() => write(handOver, handOverOf(id, ...received))),
+    measure: (customerId, values, more) =>
+      write(saveMeasurementSet, customerId, {
+        garment: 'Kurta pajama',
+        unit: 'in',
+        values,
+        ...more,
+      }),
     dump: () => query(dumpRegister),
     backUp: async () => pathOf((await makeBackup(register)).place),
     restore: (file) => restoreFrom(register, file),
-    orderById: (id) => query(getOrderWithTimeline, id),
+    orderById: (id) => query(getOrderPage, { id, latest: -1 }),
     dashboard: (today = TODAY) =>
       query(getDashboard, { today, limits: { dueToday: 500, overdue: 500, ready: 500 } }),
   };

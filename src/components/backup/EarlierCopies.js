@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAttempt } from '../../hooks/useAttempt';
 import { deleteCopy } from '../../services/backup/copyShelf';
 import { listEarlierCopies } from '../../services/backup/earlierCopies';
 import { inTurn } from '../../services/backup/turns';
@@ -14,7 +13,7 @@ const shelvedCopies = () => inTurn(shelveReplacedData).catch(console.warn).then(
 
 function CopyRow({ card, onBringBack, onDeleted }) {
   const { t } = useTranslation();
-  const { attempt } = useAttempt();
+
   const { summary, reason } = card;
   return (
     <Card>
@@ -28,7 +27,7 @@ function CopyRow({ card, onBringBack, onDeleted }) {
         <DeleteButton
           title={t('backup.deleteCopy')}
           consequence={t('backup.deleteCopyText')}
-          onDelete={() => attempt(() => inTurn(() => deleteCopy(card)).then(onDeleted))}
+          onDelete={() => inTurn(() => deleteCopy(card)).then(onDeleted)}
         />
       )}
     </Card>

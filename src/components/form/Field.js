@@ -26,9 +26,11 @@ export default function Field({ label, problem, refusal, input, style, children 
 
   return (
     <View ref={view} collapsable={false} style={[styles.field, style]}>
-      <AppText variant="label" color={palette.muted}>
-        {label}
-      </AppText>
+      {label && (
+        <AppText variant="label" color={palette.muted}>
+          {label}
+        </AppText>
+      )}
       {children}
       <ProblemText problem={problem} />
     </View>

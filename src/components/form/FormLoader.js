@@ -3,11 +3,11 @@ import { useLookup } from '../../hooks/useLookup';
 import Loaded from '../Loaded';
 import Page from '../Page';
 
-/** Reads what a form starts from, and from then on keeps the form up whatever later reads say. */
+/** Looks up what a form stands on, and keeps the form up even if that is later gone. */
 export default function FormLoader({ title, find, input, Form }) {
   const lookup = useLookup(find, input);
   const [start, setStart] = useState(null);
-  if (!start && lookup.data) setStart(lookup.data);
+  if (lookup.data && lookup.data !== start) setStart(lookup.data);
   if (start) return <Form title={title} {...start} />;
   return (
     <Page title={title}>

@@ -2,15 +2,24 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { layout } from '../layout';
 import MainButton from '../MainButton';
 import Page from '../Page';
 import ProblemText from '../ProblemText';
 import Prompt from '../Prompt';
+import QuestionPrompt from '../QuestionPrompt';
 import { FormContext } from './Field';
 
-/** The one layout of every form, around the state from `useForm`. */
-export default function FormPage({ form, saveLabel, children, ...pageProps }) {
+/** The one layout of every form, around the state from `useForm`. `around(save)` fills the footer. */
+export default function FormPage({
+  form,
+  saveLabel,
+  around = (save) => save,
+  children,
+  ...pageProps
+}) {
+  const submit = useStableCallback(form.submit);
   const { t } = useTranslation();
   const scroller = useRef(null);
   const content = useRef(null);
@@ -26,10 +35,12 @@ export default function FormPage({ form, saveLabel, children, ...pageProps }) {
     [],
   );
 
+  const label = saveLabel ?? t('common.save');
+  const save = useMemo(() => <MainButton label={label} onPress={submit} />, [label, submit]);
   const footer = (
     <>
       <ProblemText problem={form.failure} />
-      <MainButton label={saveLabel ?? t('common.save')} onPress={form.submit} />
+      {around(save)}
     </>
   );
 
@@ -40,6 +51,7 @@ export default function FormPage({ form, saveLabel, children, ...pageProps }) {
           <FormContext value={context}>{children}</FormContext>
         </View>
       </ScrollView>
+      <QuestionPrompt question={form.question} />
       {form.exit && (
         <Prompt
           title={t('form.discardTitle')}

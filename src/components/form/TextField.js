@@ -1,8 +1,8 @@
-import { useContext, useEffect, useRef } from 'react';
+import { memo, useContext, useEffect, useRef } from 'react';
 import Field, { FormContext } from './Field';
 import TextBox from './TextBox';
 
-export default function TextField({ label, problem, refusal, style, children, ...props }) {
+function TextField({ label, problem, refusal, style, children, ...props }) {
   const { inputs } = useContext(FormContext);
   const input = useRef(null);
 
@@ -11,7 +11,7 @@ export default function TextField({ label, problem, refusal, style, children, ..
     return () => inputs?.delete(input);
   }, [inputs]);
 
-  // Ten measurements can be typed without leaving the keyboard.
+  // A form can be filled in without leaving the keyboard.
   function focusNext() {
     const ordered = [...inputs];
     const next = ordered[ordered.indexOf(input) + 1];
@@ -36,3 +36,5 @@ export default function TextField({ label, problem, refusal, style, children, ..
     </Field>
   );
 }
+
+export default memo(TextField);

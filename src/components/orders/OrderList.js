@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useToday } from '../../context/TodayContext';
+import { useRowRefresh } from '../../hooks/useLookup';
 import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
+import { listOrders } from '../../services/register/orderLists';
 import PagedList from '../PagedList';
 import OrderRow from './OrderRow';
 
@@ -9,7 +11,7 @@ import OrderRow from './OrderRow';
 export default function OrderList({ lookup, view, ...props }) {
   const navigation = useNavigation();
   const today = useToday();
-  const { isHolding, moved, toggle } = useStatusMoves();
+  const { isHolding, moved, toggle } = useStatusMoves(useRowRefresh(listOrders, view));
   const rows = useSteadyRows(lookup.data, isHolding, view);
   const open = useCallback((id) => navigation.push('Order', { id }), [navigation]);
   const renderItem = useCallback(

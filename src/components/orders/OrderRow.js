@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../../constants/theme';
 import { balanceOf } from '../../rules/money';
+import { showBalance } from '../../rules/moneyWords';
 import { daysLate, daysWaiting } from '../../rules/status';
-import { showBalance, showDay, showItems, showOrderName, showOrderNo } from '../../utils/show';
+import { showDay, showItems, showOrderName, showOrderNo } from '../../utils/show';
 import AppText from '../AppText';
 import { layout } from '../layout';
 import Pill from '../Pill';
@@ -80,9 +81,14 @@ function OrderRow({ section, movedTo, today, onOpen, onToggle, onDeliver, ...ord
               variant={isOwedAfterDelivery ? 'label' : 'detail'}
               color={isOwedAfterDelivery ? palette.danger : palette.muted}
             >
-              {showBalance(t, balance)}
+              {showBalance(t, order)}
             </AppText>
           </View>
+          {order.status === 'done' && order.piecesTaken > 0 && (
+            <AppText variant="caption" color={palette.muted}>
+              {t('order.piecesTakenOf', { taken: order.piecesTaken, of: order.quantity })}
+            </AppText>
+          )}
           {!section && (
             <AppText variant="caption" color={isLate ? palette.danger : palette.muted}>
               {t(isLate ? 'order.wasDue' : 'order.due', {

@@ -1,72 +1,56 @@
 import { useTranslation } from 'react-i18next';
-import { useToast } from '../../context/ToastContext';
+import { View } from 'react-native';
 import { useFields } from '../../hooks/useFields';
-import { useWrite } from '../../hooks/useWrite';
-import { balanceOf, parsePayment } from '../../rules/money';
-import { parseFields } from '../../rules/problems';
-import { oneOf } from '../../rules/text';
-import { tick } from '../../services/device/feedback';
-import { moveOrder, receivePayment } from '../../services/register/orderStatus';
-import { showBalanceSentence, showOrderName, showRupees } from '../../utils/show';
-import ChoiceField from '../form/ChoiceField';
-import TextField from '../form/TextField';
-import Prompt from '../Prompt';
+import { useUndoableWrite } from '../../hooks/useUndoableWrite';
+import { balanceOf, parseReceived, PAYMENT_SHARES, spread } from '../../rules/money';
+import { showBalanceSentence } from '../../rules/moneyWords';
+import { orNull } from '../../rules/problems';
+import { receivePayment } from '../../services/register/orderMoney';
+import { sumOf } from '../../utils/collections';
+import { showOrderLine, showRupees } from '../../utils/show';
+import AppText from '../AppText';
+import FieldsPrompt from '../form/FieldsPrompt';
+import { layout } from '../layout';
+import ShareFields from './ShareFields';
 
-function amountReceived(order, shares, typed) {
-  if (balanceOf(order) === 0) return null;
-  const { share } = parseFields({ share: oneOf(shares) }, typed);
-  if (share === 'part')
-    return parseFields({ amount: (text) => parsePayment(text, order) }, typed).amount;
-  return share === 'all' ? balanceOf(order) : null;
-}
-
-/** Asks how much was received, either on its own or as the order is handed over. */
-export default function PaymentPrompt({ order, isDelivery, onClose }) {
-  const { t } = useTranslation();
-  const write = useWrite();
-  const showToast = useToast();
-  // At a delivery nothing is preselected: a hurried tap must not write off what is owed.
-  const fields = useFields({ share: isDelivery ? null : 'part', amount: '' });
-  const shares = isDelivery ? ['all', 'part', 'nothing'] : ['all', 'part'];
-  const balance = balanceOf(order);
-  const name = showOrderName(t, order);
-  const title = t(isDelivery ? 'moves.markDelivered' : 'payment.receive');
-
-  async function save(typed) {
-    const amount = amountReceived(order, shares, typed);
-    await write((tx) =>
-      isDelivery
-        ? moveOrder(tx, order.id, 'delivered', amount)
-        : receivePayment(tx, order.id, amount),
+/** Receives one sum towards `orders`. Where they are several, it shows the split before it saves. */
+export default function PaymentPrompt({ name, orders, onClose }) {
+  const { t, i18n } = useTranslation();
+  const writeUndoably = useUndoableWrite();
+  const fields = useFields({ share: 'part', amount: '' });
+  const received =
+    orNull(() => parseReceived(fields.values, sumOf(orders, balanceOf), PAYMENT_SHARES)) ?? 0;
+  const parts = orders.length > 1 ? spread(received, orders) : [];
+  const save = (typed) =>
+    writeUndoably(
+      (tx) =>
+        receivePayment(
+          tx,
+          orders.map(({ id }) => id),
+          typed,
+        ),
+      t('payment.received', { amount: showRupees(t, received) }),
     );
-    tick();
-    onClose();
-    showToast({
-      text: isDelivery
-        ? t('moves.delivered', { order: name })
-        : t('payment.received', { amount: showRupees(t, amount) }),
-    });
-  }
-
   return (
-    <Prompt
-      title={`${title}: ${name}`}
-      text={showBalanceSentence(t, balance)}
-      hasField={balance > 0}
-      failure={fields.failure}
-      confirm={{ label: title, onPress: () => fields.trySave(save) }}
-      onCancel={onClose}
+    <FieldsPrompt
+      hasField
+      fields={fields}
+      title={`${t('payment.receive')}: ${name}`}
+      text={showBalanceSentence(t, orders)}
+      label={t('payment.receive')}
+      save={save}
+      onClose={onClose}
     >
-      {balance > 0 && (
-        <ChoiceField
-          label={t('payment.question')}
-          options={shares.map((value) => ({ value, label: t(`payment.${value}`) }))}
-          {...fields.field('share')}
-        />
+      <ShareFields fields={fields} shares={PAYMENT_SHARES} />
+      {parts.map(
+        (part, index) =>
+          part > 0 && (
+            <View key={orders[index].id} style={layout.ends}>
+              <AppText variant="detail">{showOrderLine(t, i18n.language, orders[index])}</AppText>
+              <AppText variant="label">{showRupees(t, part)}</AppText>
+            </View>
+          ),
       )}
-      {fields.values.share === 'part' && (
-        <TextField label={t('payment.amount')} kind="whole" autoFocus {...fields.field('amount')} />
-      )}
-    </Prompt>
+    </FieldsPrompt>
   );
 }

@@ -33,7 +33,7 @@ function CustomerForm({ title, customer, stake }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { isForOrder, typed } = useRoute().params ?? {};
+  const { forField, typed } = useRoute().params ?? {};
   const start = customer ?? fromSearch(typed);
   const form = useForm({
     initial: {
@@ -46,13 +46,8 @@ function CustomerForm({ title, customer, stake }) {
       customer ? editCustomer(tx, customer.id, values) : addCustomer(tx, values),
     onSaved(id) {
       if (customer) navigation.goBack();
-      else if (!isForOrder) navigation.replace('Customer', { id });
-      else
-        navigation.popTo(
-          'OrderForm',
-          { picked: { customerId: id, measurements: 'matching' } },
-          { merge: true },
-        );
+      else if (!forField) navigation.replace('Customer', { id });
+      else navigation.popTo('OrderForm', { picked: { [forField]: id } }, { merge: true });
     },
   });
   const sharing = useLookup(listSharingPhone, {
@@ -64,7 +59,7 @@ function CustomerForm({ title, customer, stake }) {
     // The screens under this one may be the deleted customer's own.
     const cameFromList = navigation.getState().routes.some(({ name }) => name === 'Customers');
     navigation.popTo(cameFromList ? 'Customers' : 'Dashboard');
-    showToast({ text: t('common.deleted', { name: customer.name }) });
+    showToast({ text: t('customer.deleted', { name: customer.name }) });
   }
 
   return (
@@ -83,10 +78,14 @@ function CustomerForm({ title, customer, stake }) {
       <PhotoField form={form} label={t('photo.title')} />
       {customer && (
         <DeleteButton
-          name={customer.name}
+          title={t('customer.deleteQuestion', { name: customer.name })}
           consequence={t('customer.deleteText', { number: stake.orders })}
           owed={stake.owed}
-          onDelete={() => form.finish((tx) => deleteCustomer(tx, customer.id), leaveDeleted)}
+          held={stake.held}
+          usualFate="kept"
+          onDelete={(fate) =>
+            form.finish((tx) => deleteCustomer(tx, customer.id, fate), leaveDeleted)
+          }
         />
       )}
     </FormPage>

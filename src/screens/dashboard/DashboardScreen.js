@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
-import PaymentPrompt from '../../components/orders/PaymentPrompt';
+import DeliveryPrompt from '../../components/orders/DeliveryPrompt';
 import { useToday } from '../../context/TodayContext';
 import { useBackupFolder } from '../../context/UpkeepContext';
 import { useLookup } from '../../hooks/useLookup';
@@ -41,9 +41,7 @@ export default function DashboardScreen() {
         </Loaded>
       </View>
       <Shortcuts />
-      {delivering && (
-        <PaymentPrompt isDelivery order={delivering} onClose={() => setDelivering(null)} />
-      )}
+      {delivering && <DeliveryPrompt order={delivering} onClose={() => setDelivering(null)} />}
     </View>
   );
 }

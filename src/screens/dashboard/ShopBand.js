@@ -50,6 +50,12 @@ function ShopBand({ needsBackup }) {
       )}
       <IconTile
         onBand
+        icon="wallet-outline"
+        label={t('accounts.title')}
+        onPress={() => navigation.navigate('Accounts')}
+      />
+      <IconTile
+        onBand
         icon="settings-outline"
         label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}

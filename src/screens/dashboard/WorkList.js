@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import OrderRow from '../../components/orders/OrderRow';
 import PagedList from '../../components/PagedList';
 import { mayAnimate } from '../../services/device/feedback';
+import { LONG_WAIT_DAYS } from '../../services/register/dashboard';
+import { showRupees } from '../../utils/show';
+import AlertLine from './AlertLine';
 import CountCards from './CountCards';
 import DayState from './DayState';
 import ListHeading from './ListHeading';
 import MoreRows from './MoreRows';
-import OverdueAlert from './OverdueAlert';
 import { dashboardItems, MORE_AT_A_TIME, SHORT_LIMITS } from './sections';
 import WeekBars from './WeekBars';
 
@@ -16,6 +19,7 @@ const typeOf = (item) => item.type;
 /** The counts come from `dashboard` and change at once. The rows come from `steady`, and wait. */
 function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeliver }) {
   const navigation = useNavigation();
+  const { t } = useTranslation();
   const list = useRef(null);
   const { counts } = dashboard;
   const items = useMemo(() => dashboardItems(steady), [steady]);
@@ -50,9 +54,33 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
         );
       case 'overdueAlert':
         return (
-          <OverdueAlert
-            count={steady.counts.overdue}
+          <AlertLine
+            tone="late"
+            icon="alert-circle-outline"
+            endIcon="arrow-down"
+            text={t('dashboard.overdueAlert', { count: steady.counts.overdue })}
             onPress={() => scrollTo('overdue', mayAnimate())}
+          />
+        );
+      case 'longWaits':
+        return (
+          <AlertLine
+            tone="pending"
+            icon="hourglass-outline"
+            text={t('dashboard.longWaits', {
+              count: steady.counts.longWaits,
+              days: LONG_WAIT_DAYS,
+            })}
+            onPress={() => navigation.navigate('Orders', { filter: 'ready' })}
+          />
+        );
+      case 'debt':
+        return (
+          <AlertLine
+            tone="delivered"
+            icon="wallet-outline"
+            text={`${t('accounts.owed')}: ${showRupees(t, counts.owedAfterDelivery)}`}
+            onPress={() => navigation.navigate('Accounts')}
           />
         );
       case 'heading':

@@ -24,12 +24,14 @@ function sectionItems(section, { counts, rows }) {
 }
 
 function workItems(dashboard) {
-  const { customers, pending, completed, overdue } = dashboard.counts;
+  const { customers, pending, completed, overdue, longWaits, owedAfterDelivery } = dashboard.counts;
   if (customers === 0) return [item('noCustomers')];
   if (pending + completed === 0) return [item('noOrders')];
   return [
     overdue > 0 && item('overdueAlert'),
     ...Object.keys(SHORT_LIMITS).flatMap((section) => sectionItems(section, dashboard)),
+    longWaits > 0 && item('longWaits'),
+    owedAfterDelivery > 0 && item('debt'),
     item('week'),
   ];
 }

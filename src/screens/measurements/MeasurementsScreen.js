@@ -1,136 +1,177 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText';
-import ChoiceField from '../../components/form/ChoiceField';
+import DeleteButton from '../../components/DeleteButton';
 import FormLoader from '../../components/form/FormLoader';
-import FormPage from '../../components/form/FormPage';
-import TextField from '../../components/form/TextField';
-import UnitField from '../../components/form/UnitField';
-import { GUTTER } from '../../components/layout';
+import GarmentChips from '../../components/form/GarmentChips';
+import { layout } from '../../components/layout';
 import Prompt from '../../components/Prompt';
 import QuietButton from '../../components/QuietButton';
-import { MEASUREMENT_FIELDS } from '../../constants/garments';
 import { palette } from '../../constants/theme';
-import { useRegister } from '../../context/RegisterContext';
 import { useToday } from '../../context/TodayContext';
-import { useForm } from '../../hooks/useForm';
-import { convertTyped } from '../../rules/measurements';
+import { findGarment, withLayout } from '../../rules/garments';
+import { bodyFrom, chosenSet, typedFromSet, UNITS } from '../../rules/measurements';
 import { isBlank } from '../../rules/text';
 import { getCustomer } from '../../services/register/customers';
-import { listGarmentTypes } from '../../services/register/garmentTypes';
-import { listMeasurementSets, saveMeasurementSet } from '../../services/register/measurementSets';
+import { listGarmentChoices } from '../../services/register/garmentTypes';
+import { deleteMeasurementSet, listMeasurementSets } from '../../services/register/measurementSets';
 import { showGarment, showMoment } from '../../utils/show';
+import EntryPage from './EntryPage';
+import GarmentStep from './GarmentStep';
+import HistoryPrompt from './HistoryPrompt';
+import UnitPrompt from './UnitPrompt';
+import { useMeasuring } from './useMeasuring';
 
 async function getForMeasuring(sql, customerId) {
   const customer = await getCustomer(sql, customerId);
   const sets = await listMeasurementSets(sql, customerId);
-  return customer && { customer, sets, garmentTypes: await listGarmentTypes(sql) };
+  return customer && { customer, sets, garmentTypes: await listGarmentChoices(sql) };
 }
 
-const typedFrom = (garmentTypeId, set, defaultUnit) => ({
-  garmentTypeId,
-  unit: set?.unit ?? defaultUnit,
-  notes: set?.notes ?? '',
-  ...Object.fromEntries(
-    MEASUREMENT_FIELDS.map((field) => [field, String(set?.values[field] ?? '')]),
-  ),
-});
-
-function MeasurementsForm({ title, customer, sets, garmentTypes }) {
+function MeasurementsForm({ customer, sets, garmentTypes }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { garmentTypeId = null, isForOrder } = useRoute().params;
-  const { shop } = useRegister();
   const today = useToday();
-  const [question, setQuestion] = useState(null);
-  const setFor = (id) => sets.find((set) => set.garmentTypeId === id);
-  const stored = (id) => typedFrom(id, setFor(id), shop.defaultUnit);
-  const form = useForm({
-    initial: stored(garmentTypeId),
-    save: (tx, typed) => saveMeasurementSet(tx, customer.id, typed),
-    onSaved: (measurements) =>
-      isForOrder
-        ? navigation.popTo('OrderForm', { picked: { measurements } }, { merge: true })
-        : navigation.goBack(),
-  });
-  const { values } = form;
-  const current = setFor(values.garmentTypeId);
-  const hasNumbers = MEASUREMENT_FIELDS.some((field) => !isBlank(values[field]));
-  const hasUnsaved = [...MEASUREMENT_FIELDS, 'notes'].some(
-    (field) => values[field] !== form.pristine[field],
+  const measuring = useMeasuring({ customer, sets, garmentTypes });
+  const { form, set } = measuring;
+  const { garment: name, unit, values } = form.values;
+  const [dialog, setDialog] = useState(null);
+  const [nextGarment, setNextGarment] = useState(null);
+  const close = () => setDialog(null);
+  const offered = garmentTypes.filter(({ id, isRemoved }) => !isRemoved || chosenSet(sets, id));
+
+  if (!name) {
+    return (
+      <GarmentStep
+        title={customer.name}
+        form={form}
+        types={offered}
+        unit={unit}
+        onUnit={(chosen) => measuring.chooseUnit(chosen)}
+        onChoose={(chosen) => measuring.chooseGarment(chosen, measuring.hasUnsavedNumbers)}
+      />
+    );
+  }
+
+  function switchTo(garment, keepsTyped) {
+    setNextGarment(null);
+    measuring.chooseGarment(garment, keepsTyped);
+  }
+
+  function pickGarment(garment) {
+    close();
+    if (garment === showGarment(i18n.language, name)) return;
+    if (measuring.hasUnsavedNumbers) setNextGarment(garment);
+    else switchTo(garment);
+  }
+
+  const garment = findGarment(garmentTypes, name) ?? withLayout();
+  const body = set
+    ? []
+    : Object.entries(bodyFrom(sets, garment.fields, unit)).filter(([field]) =>
+        isBlank(values[field] ?? ''),
+      );
+  const otherUnit = UNITS.find((other) => other !== unit);
+  const history = {
+    icon: 'time-outline',
+    label: t('measurements.history'),
+    onPress: () => setDialog('history'),
+  };
+
+  const top = (
+    <>
+      <View style={layout.ends}>
+        <QuietButton
+          icon="chevron-down"
+          label={showGarment(i18n.language, name)}
+          name={`${t('order.garment')}: ${showGarment(i18n.language, name)}`}
+          onPress={() => setDialog('garment')}
+        />
+        <QuietButton
+          icon="swap-horizontal"
+          label={t(`units.${unit}`)}
+          name={`${t('measurements.unit')}: ${t(`units.${unit}`)}`}
+          onPress={() => measuring.chooseUnit(otherUnit)}
+        />
+      </View>
+      {body.length > 0 && (
+        <QuietButton
+          tinted
+          icon="body-outline"
+          label={t('measurements.copyBody')}
+          onPress={() => form.change({ values: { ...values, ...Object.fromEntries(body) } })}
+        />
+      )}
+    </>
   );
 
-  function pickGarment(id) {
-    if (id === values.garmentTypeId) return;
-    const load = () => form.load(stored(id));
-    const keep = () => form.change({ garmentTypeId: id });
-    if (!hasUnsaved) load();
-    // Numbers typed before any garment was picked were meant for this one.
-    else if (!values.garmentTypeId && !setFor(id)) keep();
-    else setQuestion({ topic: 'garment', replace: load, keep });
-  }
-
-  function pickUnit(unit) {
-    if (unit === values.unit) return;
-    const keep = () => form.change({ unit });
-    if (hasNumbers)
-      setQuestion({ topic: 'unit', replace: () => form.change(convertTyped(values, unit)), keep });
-    else keep();
-  }
-
-  const answer = (choice) => ({
-    label: t(`measurements.${question.topic}Question.${choice}`),
-    onPress() {
-      question[choice]();
-      setQuestion(null);
-    },
-  });
-
-  const garments = garmentTypes
-    .filter(({ id, isRemoved }) => !isRemoved || setFor(id) || id === garmentTypeId)
-    .map(({ id, name }) => ({ value: id, label: showGarment(i18n.language, name) }));
-
   return (
-    <FormPage title={title} form={form}>
-      <AppText variant="heading">{customer.name}</AppText>
-      <ChoiceField
-        label={t('order.garment')}
-        options={garments}
-        {...form.field('garmentTypeId')}
-        onChange={pickGarment}
-      >
-        {current && (
-          <AppText variant="detail" color={palette.muted}>
-            {t('measurements.lastUpdated', { moment: showMoment(t, current.updatedAt, today) })}
+    <EntryPage
+      key={name}
+      title={customer.name}
+      action={set && history}
+      form={form}
+      garment={garment}
+      saved={set}
+      top={top}
+    >
+      {set && (
+        <>
+          <AppText variant="detail" color={palette.muted} centered>
+            {t('measurements.lastUpdated', { moment: showMoment(t, set.updatedAt, today) })}
           </AppText>
-        )}
-      </ChoiceField>
-      <UnitField label={t('measurements.unit')} value={values.unit} onChange={pickUnit} />
-      <View style={styles.grid}>
-        {MEASUREMENT_FIELDS.map((field) => (
-          <TextField
-            key={field}
-            label={t(`measurements.fields.${field}`)}
-            kind="decimal"
-            style={styles.cell}
-            {...form.field(field)}
+          <DeleteButton
+            title={t('measurements.deleteQuestion', { garment: showGarment(i18n.language, name) })}
+            consequence={t('measurements.deleteText')}
+            onDelete={() =>
+              form.finish((tx) => deleteMeasurementSet(tx, set.id), navigation.goBack)
+            }
           />
-        ))}
-      </View>
-      <TextField label={t('common.notes')} kind="notes" {...form.field('notes')} />
-      {question && (
-        <Prompt
-          title={t(`measurements.${question.topic}Question.title`)}
-          text={t(`measurements.${question.topic}Question.text`)}
-          confirm={answer('replace')}
-          onCancel={() => setQuestion(null)}
-        >
-          <QuietButton tinted {...answer('keep')} />
+        </>
+      )}
+      {dialog === 'garment' && (
+        <Prompt title={t('order.garment')} onCancel={close}>
+          <GarmentChips
+            types={offered}
+            typed={garment.id ? name : ''}
+            atFirst={12}
+            onChoose={pickGarment}
+          />
         </Prompt>
       )}
-    </FormPage>
+      {dialog === 'history' && (
+        <HistoryPrompt
+          set={set}
+          onClose={close}
+          onUse={(version) => {
+            form.change({ ...typedFromSet(version), styles: version.styles });
+            close();
+          }}
+        />
+      )}
+      {nextGarment && (
+        <Prompt
+          title={t('measurements.garmentQuestion.title')}
+          text={t('measurements.garmentQuestion.text', { garment: nextGarment })}
+          confirm={{ label: t('form.discard'), danger: true, onPress: () => switchTo(nextGarment) }}
+          onCancel={() => setNextGarment(null)}
+        >
+          {/* Typed numbers never move onto saved ones. */}
+          {!chosenSet(sets, findGarment(garmentTypes, nextGarment).id) && (
+            <QuietButton
+              tinted
+              label={t('measurements.garmentQuestion.keep')}
+              onPress={() => switchTo(nextGarment, true)}
+            />
+          )}
+        </Prompt>
+      )}
+      {measuring.unitAsked && (
+        <UnitPrompt form={form} unit={measuring.unitAsked} onClose={measuring.closeUnitQuestion} />
+      )}
+    </EntryPage>
   );
 }
 
@@ -145,8 +186,3 @@ export default function MeasurementsScreen({ route }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GUTTER },
-  cell: { flexBasis: '40%', flexGrow: 1 },
-});

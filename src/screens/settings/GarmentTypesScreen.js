@@ -1,15 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Card from '../../components/Card';
+import FieldsPrompt from '../../components/form/FieldsPrompt';
 import TextField from '../../components/form/TextField';
 import IconTile from '../../components/IconTile';
-import { layout } from '../../components/layout';
+import { GUTTER, layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
 import MainButton from '../../components/MainButton';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
-import Prompt from '../../components/Prompt';
+import PagedList from '../../components/PagedList';
+import { GARMENT_PRESETS } from '../../constants/garments';
+import { space } from '../../constants/theme';
 import { useFields } from '../../hooks/useFields';
 import { useLookup } from '../../hooks/useLookup';
 import { useWrite } from '../../hooks/useWrite';
@@ -27,42 +30,52 @@ const WRITES = {
   remove: removeGarmentType,
 };
 
+/** A type that has just been added is then in sight. */
+function ownFirst(types) {
+  const isOwn = (type) => !GARMENT_PRESETS.some(({ id }) => id === type.id);
+  return [...types.filter(isOwn).reverse(), ...types.filter((type) => !isOwn(type))];
+}
+
 function GarmentPrompt({ action, id, name = '', onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const write = useWrite();
   const fields = useFields({ name });
   const isRemoval = action === 'remove';
   const label = t(`garments.${action}`);
-  const save = () =>
-    fields.trySave((typed) => write((tx) => WRITES[action](tx, id, typed)).then(onClose));
   return (
-    <Prompt
+    <FieldsPrompt
+      fields={fields}
       title={name ? `${label}: ${name}` : label}
       text={id && t('garments.pastIsKept')}
       hasField={!isRemoval}
-      failure={fields.failure}
-      confirm={{ label: isRemoval ? label : t('common.save'), danger: isRemoval, onPress: save }}
-      onCancel={onClose}
+      danger={isRemoval}
+      label={isRemoval ? label : t('common.save')}
+      save={(typed) => write((tx) => WRITES[action](tx, id, typed, i18n.language))}
+      onClose={onClose}
     >
       {!isRemoval && <TextField label={t('customer.name')} autoFocus {...fields.field('name')} />}
-    </Prompt>
+    </FieldsPrompt>
   );
 }
 
-export default function GarmentTypesScreen() {
+export default function GarmentTypesScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const lookup = useLookup(listGarmentTypes);
   const [asking, setAsking] = useState(null);
 
-  function renderType({ id, name: stored }) {
+  function renderItem({ item: { id, name: stored } }) {
     const name = showGarment(i18n.language, stored);
-    const button = (action) => ({
+    const button = (action, onPress = () => setAsking({ action, id, name })) => ({
       label: `${t(`garments.${action}`)}: ${name}`,
-      onPress: () => setAsking({ action, id, name }),
+      onPress,
     });
     return (
-      <View key={id} style={layout.row}>
+      <View style={[layout.listRow, styles.row]}>
         <AppText style={layout.fill}>{name}</AppText>
+        <IconTile
+          icon="resize-outline"
+          {...button('fields', () => navigation.navigate('GarmentFields', { id }))}
+        />
         <IconTile icon="create-outline" {...button('rename')} />
         <IconTile icon="trash-outline" {...button('remove')} />
       </View>
@@ -82,12 +95,20 @@ export default function GarmentTypesScreen() {
     >
       <Loaded lookup={lookup}>
         {(types) => (
-          <ScrollView contentContainerStyle={layout.content}>
-            <Card>{types.filter((type) => !type.isRemoved).map(renderType)}</Card>
-          </ScrollView>
+          <PagedList
+            data={ownFirst(types.filter((type) => !type.isRemoved))}
+            renderItem={renderItem}
+            ListHeaderComponent={<View style={styles.top} />}
+            ListEmptyComponent={<Notice icon="shirt-outline" title={t('garments.none')} />}
+          />
         )}
       </Loaded>
       {asking && <GarmentPrompt {...asking} onClose={() => setAsking(null)} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { height: GUTTER },
+  row: { gap: space.xs, paddingVertical: space.sm, paddingStart: space.md },
+});

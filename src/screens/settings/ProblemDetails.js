@@ -1,10 +1,9 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Chip from '../../components/form/Chip';
-import { layout } from '../../components/layout';
+import Toggle from '../../components/form/Toggle';
 import { palette } from '../../constants/theme';
 import { recentErrors } from '../../services/errorLog';
 
@@ -16,14 +15,11 @@ export default function ProblemDetails({ value, onChange }) {
   if (!value && !recentErrors()) return null;
   return (
     <>
-      <View style={layout.chips}>
-        <Chip
-          role="checkbox"
-          label={t('contact.attach')}
-          isChosen={Boolean(value)}
-          onPress={() => onChange(value ? '' : details())}
-        />
-      </View>
+      <Toggle
+        label={t('contact.attach')}
+        value={value}
+        onChange={(isOn) => onChange(isOn ? details() : '')}
+      />
       {Boolean(value) && (
         <Card>
           <AppText variant="detail">{t('contact.attachHint')}</AppText>

@@ -39,21 +39,23 @@ export function statementsOn(handle) {
   }
 
   const all = (source, values) => execute(source, values, (result) => result.getAllAsync());
-  const run = (source, values) => execute(source, values, ({ changes }) => changes);
+  const run = (source, values) => execute(source, values, () => {});
 
   const sql = {
     all,
-    /** Resolves to the number of rows changed. */
+
     run,
     // Read to its end, since a statement that stops half-way keeps the file locked.
     first: async (source, values) => (await all(source, values))[0] ?? null,
     /** For several statements without values, and for those that act as they are compiled. */
     exec: (source) => handle.execAsync(source),
+    /** Resolves to the new row's rowid. */
     insert(table, row) {
       const columns = Object.keys(row);
       const parameters = columns.map((column) => `$${column}`);
       const names = columns.map((column) => `"${column}"`);
-      return run(`INSERT INTO ${table} (${names}) VALUES (${parameters})`, row);
+      const source = `INSERT INTO ${table} (${names}) VALUES (${parameters})`;
+      return execute(source, row, ({ lastInsertRowId }) => lastInsertRowId);
     },
     update(table, id, changes) {
       const assignments = Object.keys(changes).map((column) => `"${column}" = $${column}`);

@@ -19,7 +19,8 @@ async function blobAt(folder, name) {
 
 export async function fileUri(folder, name) {
   const blob = await blobAt(folder, name);
-  return blob && URL.createObjectURL(blob);
+  // A write that never finished leaves an empty file.
+  return blob?.size ? URL.createObjectURL(blob) : null;
 }
 
 export async function readFile(folder, name) {

@@ -1,4 +1,10 @@
 import { Asset } from 'expo-asset';
+import { fileUri } from './files';
+
+/** About 200 pages. */
+export const MAX_PDF_ROWS = 5000;
+
+export const photoUrl = (place) => fileUri(...place);
 
 export const fontUrl = async (fontFile) =>
   new URL(Asset.fromModule(fontFile).uri, location.href).href;

@@ -6,3 +6,6 @@ export async function shareFile(folder, name) {
     download: name,
   }).click();
 }
+
+// Not every browser has a share sheet, and every one has a clipboard.
+export const shareText = (message) => navigator.clipboard.writeText(message).then(() => true);

@@ -1,11 +1,9 @@
-import { balanceOf } from '../../rules/money';
+import { balanceOf, hasPrice, moneyOf } from '../../rules/money';
+import { sumOf } from '../../utils/collections';
 import { showCount, showDay, showItems } from '../../utils/show';
 import { countLines } from './countLines';
 import { html, trusted } from './html';
 import { phoneHtml, shopHeader } from './page';
-
-/** About 200 pages, all of which a phone's web view lays out in memory. */
-export const MAX_PDF_ORDERS = 5000;
 
 const COLUMN_WIDTHS = {
   'pdf.number': 6.5,
@@ -15,7 +13,7 @@ const COLUMN_WIDTHS = {
   'pdf.delivery': 10.5,
   'order.status': 8.5,
   'money.total': 10,
-  'money.advance': 10,
+  'money.received': 10,
   'money.balance': 10,
 };
 
@@ -36,7 +34,10 @@ function paginate({ t, language, shop }, orders, heading) {
   const pages = [[]];
   const room = PAGE.height - heightOf(`${heading} · ${pageNumber(t, 999, 999)}`, HEADING);
   let used =
-    heightOf(shop.name, SHOP_NAME) + heightOf(`${shop.address ?? ''} · ${shop.phone ?? ''}`, CELL);
+    heightOf(shop.name, SHOP_NAME) +
+    sumOf(`${shop.address ?? ''} · ${shop.phone ?? ''}`.split('\n'), (line) =>
+      heightOf(line, CELL),
+    );
   for (const order of orders) {
     const height = Math.max(
       heightOf(order.customerName, CELL, COLUMN_WIDTHS['order.customer']),
@@ -54,11 +55,6 @@ function paginate({ t, language, shop }, orders, heading) {
 }
 
 const pageNumber = (t, page, pages) => t('pdf.page', { page, pages });
-
-const totalsOf = (orders) => ({
-  totalPrice: orders.reduce((sum, order) => sum + order.totalPrice, 0),
-  advancePaid: orders.reduce((sum, order) => sum + order.advancePaid, 0),
-});
 
 const amountCells = (money) =>
   [money.totalPrice, money.advancePaid, balanceOf(money)].map(
@@ -79,7 +75,7 @@ const orderRow = ({ t, language }, order) =>
     <td><bdi>${showItems(t, language, order)}</bdi></td>
     <td class="short">${showDay(t, order.deliveryDate)}</td>
     <td class="short">${t(`status.${order.status}`)}</td>
-    ${amountCells(order)}
+    ${hasPrice(order) ? amountCells(order) : html`<td class="amount" colspan="3">${t('money.noPrice')}</td>`}
   </tr>`;
 
 export function orderTable(context, orders, heading) {
@@ -88,7 +84,7 @@ export function orderTable(context, orders, heading) {
     const kind = label.startsWith('money') ? 'amount' : '';
     return html`<th class="${kind}" ${trusted(`style="width:${width}%"`)}>${t(label)}</th>`;
   });
-  const grandTotal = totalsRow(t('pdf.allOrders', { count: orders.length }), totalsOf(orders));
+  const grandTotal = totalsRow(t('pdf.allOrders', { count: orders.length }), moneyOf(orders));
   const pages = paginate(context, orders, heading);
   return pages.map(
     (rows, index) =>
@@ -105,7 +101,7 @@ export function orderTable(context, orders, heading) {
             ${rows.map((order) => orderRow(context, order))}
           </tbody>
           <tfoot>
-            ${pages.length > 1 ? totalsRow(t('pdf.thisPage'), totalsOf(rows)) : ''} ${grandTotal}
+            ${pages.length > 1 ? totalsRow(t('pdf.thisPage'), moneyOf(rows)) : ''} ${grandTotal}
           </tfoot>
         </table>
       </section>`,

@@ -3,6 +3,7 @@ import { Problem } from '../../rules/problems';
 import { parseCustomer } from '../../rules/records';
 import { parseSearch, searchKey } from '../../rules/search';
 import { PAGE_SIZE, pageOf } from './paging';
+import { settleBeforeDelete } from './payments';
 import { releasePhotos } from './photos';
 
 /** Takes its parameters from `parseSearch`, and needs only the customerByName index. */
@@ -44,10 +45,19 @@ export const listSharingPhone = (sql, { phone, exceptId = '' }) =>
     exceptId,
   });
 
+/** The others on a customer's phone. */
+export const listFamily = (sql, id) =>
+  sql.all(
+    `SELECT id, name FROM customer WHERE id <> $id
+     AND phoneNormalized = (SELECT phoneNormalized FROM customer WHERE id = $id) ORDER BY createdAt LIMIT 20`,
+    { id },
+  );
+
 /** What deleting this customer would take with them. */
 export const getCustomerStake = (sql, id) =>
   sql.first(
-    `SELECT count(*) AS orders, coalesce(sum(totalPrice - advancePaid), 0) AS owed
+    `SELECT count(*) AS orders, coalesce(sum(totalPrice - advancePaid), 0) AS owed,
+       total(advancePaid) FILTER (WHERE status <> 'delivered') AS held
      FROM orders WHERE customerId = $id`,
     { id },
   );
@@ -76,7 +86,13 @@ export async function editCustomer(tx, id, typed) {
   return id;
 }
 
-export async function deleteCustomer(tx, id) {
+/** `fate` is that of the money on their orders that have not been delivered. */
+export async function deleteCustomer(tx, id, fate = 'kept') {
+  const open = await tx.sql.all(
+    "SELECT id, advancePaid FROM orders WHERE customerId = $id AND status <> 'delivered'",
+    { id },
+  );
+  await settleBeforeDelete(tx, open, fate);
   const owners = await tx.sql.all(
     `SELECT photoUri FROM customer WHERE id = $id
      UNION SELECT photoUri FROM orders WHERE customerId = $id`,

@@ -2,14 +2,31 @@ import { parseSearch } from '../../rules/search';
 import { customerMatches } from './customers';
 import { PAGE_SIZE, pageOf } from './paging';
 
-/** Everything that a row shows, for the orders whose rowids `pick` selects. */
-export const orderRows = (pick, extraColumn = '') => `
-  SELECT ${extraColumn} orders.id, orderNo, customer.name AS customerName, customer.phone AS customerPhone,
-    garmentLabel, quantity, deliveryDate, status, totalPrice, advancePaid, completedAt
-  FROM orders CROSS JOIN customer ON customer.id = customerId
-  WHERE orders.rowid IN (${pick})`;
+const OWN_COLUMNS =
+  'id orderNo garmentLabel quantity piecesTaken deliveryDate status totalPrice advancePaid discount completedAt';
 
-const STATUS_FILTERS = { all: null, pending: "status = 'pending'", done: "status <> 'pending'" };
+/** Everything that a row shows. */
+export const ROW_COLUMNS = {
+  ...Object.fromEntries(OWN_COLUMNS.split(' ').map((column) => [column, `orders.${column}`])),
+  customerName: 'customer.name',
+  customerPhone: 'customer.phone',
+};
+
+/** The FROM of the rows whose rowids `picked` selects. */
+export const rowsOf = (picked) =>
+  `FROM orders CROSS JOIN customer ON customer.id = customerId WHERE orders.rowid IN (${picked})`;
+
+const orderRows = (picked) =>
+  `SELECT ${Object.entries(ROW_COLUMNS).map(([name, column]) => `${column} AS ${name}`)} ${rowsOf(picked)}`;
+
+const STATUS_FILTERS = {
+  all: null,
+  pending: "status = 'pending'",
+  done: "status <> 'pending'",
+  ready: "status = 'done'",
+};
+
+const DATE_INDEXES = { pending: 'ordersPending', ready: 'ordersReadyByDate' };
 
 const FEW_CUSTOMERS = 400;
 
@@ -28,7 +45,7 @@ const where = (conditions) => conditions.filter(Boolean).join(' AND ') || 'true'
  */
 async function planList(sql, view, search) {
   if (view.customerId) return { index: 'ordersByCustomer' };
-  const byDate = view.filter === 'pending' ? 'ordersPending' : 'ordersByDate';
+  const byDate = DATE_INDEXES[view.filter] ?? 'ordersByDate';
   if (!search) return { index: byDate };
   const matches = customerMatches(search);
   if (view.filter !== 'pending') {
@@ -54,6 +71,10 @@ async function planList(sql, view, search) {
  */
 export async function listOrders(sql, view, after) {
   const { searchText = '', size = PAGE_SIZE, latestFirst } = view;
+  if (view.onlyId) {
+    const only = where(['id = $onlyId', ...filterConditions(view)]);
+    return { rows: await sql.all(orderRows(`SELECT rowid FROM orders WHERE ${only}`), view) };
+  }
   const search = parseSearch(searchText);
   const { index, condition, found } = await planList(sql, view, search);
   const values = {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { PHOTO_FOLDER } from '../../rules/photos';
+import { PHOTO_FOLDER, THUMBNAIL_FOLDER } from '../../rules/photos';
 import { listKeptPhotos } from '../backup/copyShelf';
 import { deleteFile, listFiles } from '../device/files';
 
@@ -26,7 +26,10 @@ export const listPhotosInUse = async (sql) => [
 async function deleteUnlessKept(names) {
   if (names.length === 0) return;
   const kept = new Set(await listKeptPhotos());
-  for (const name of names) if (!kept.has(name)) await deleteFile(PHOTO_FOLDER, name);
+  for (const name of names) {
+    await deleteFile(THUMBNAIL_FOLDER, name);
+    if (!kept.has(name)) await deleteFile(PHOTO_FOLDER, name);
+  }
 }
 
 /** After the commit, deletes each of these photos that no record or draft shows any more. */

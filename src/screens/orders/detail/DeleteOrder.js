@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../components/DeleteButton';
 import { useToast } from '../../../context/ToastContext';
-import { useAttempt } from '../../../hooks/useAttempt';
 import { useWrite } from '../../../hooks/useWrite';
 import { balanceOf } from '../../../rules/money';
-import { deleteOrder } from '../../../services/register/orders';
+import { deleteOrder } from '../../../services/register/orderEdits';
 import { showOrderName } from '../../../utils/show';
 
 export default function DeleteOrder({ order }) {
@@ -13,21 +12,21 @@ export default function DeleteOrder({ order }) {
   const navigation = useNavigation();
   const write = useWrite();
   const showToast = useToast();
-  const { attempt } = useAttempt();
   const name = showOrderName(t, order);
 
-  async function remove() {
-    await write((tx) => deleteOrder(tx, order.id));
+  async function remove(fate) {
+    await write((tx) => deleteOrder(tx, order.id, fate));
     navigation.goBack();
-    showToast({ text: t('common.deleted', { name }) });
+    showToast({ text: t('order.deleted', { name }) });
   }
 
   return (
     <DeleteButton
-      name={name}
+      title={t('order.deleteQuestion', { name })}
       consequence={t('order.deleteText')}
       owed={balanceOf(order)}
-      onDelete={() => attempt(remove)}
+      held={order.advancePaid}
+      onDelete={remove}
     />
   );
 }

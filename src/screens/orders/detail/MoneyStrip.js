@@ -1,41 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Figure from '../../../components/Figure';
+import { layout } from '../../../components/layout';
 import { corners, palette, space } from '../../../constants/theme';
-import { amountsOf } from '../../../rules/money';
+import { amountsOf, hasPrice } from '../../../rules/money';
 import { showRupees } from '../../../utils/show';
 
 export default function MoneyStrip({ order }) {
   const { t } = useTranslation();
-
+  if (!hasPrice(order)) {
+    return (
+      <View style={styles.strip}>
+        <AppText variant="strong" centered style={layout.fill}>
+          {t('money.noPrice')}
+        </AppText>
+      </View>
+    );
+  }
   return (
     <View style={styles.strip}>
       {Object.entries(amountsOf(order)).map(([name, amount]) => (
-        <View
+        <Figure
           key={name}
-          accessible
-          role="group"
-          aria-label={`${t(`money.${name}`)}: ${showRupees(t, amount)}`}
+          centered
+          label={t(`money.${name}`)}
+          value={showRupees(t, amount)}
           style={styles.cell}
-        >
-          <AppText variant="caption" color={palette.muted}>
-            {t(`money.${name}`)}
-          </AppText>
-          <AppText variant="strong">{showRupees(t, amount)}</AppText>
-        </View>
+        />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.sm,
-    padding: space.sm,
-    borderRadius: corners.field,
+  strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  cell: {
+    flexGrow: 1,
+    padding: space.xs,
+    borderRadius: corners.tile,
     backgroundColor: palette.page,
   },
-  cell: { flexGrow: 1, alignItems: 'center' },
 });

@@ -1,33 +1,94 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import AppText from '../../../components/AppText';
+import { ScrollView, View } from 'react-native';
 import { layout } from '../../../components/layout';
 import Loaded from '../../../components/Loaded';
-import MeasurementGrid from '../../../components/MeasurementGrid';
+import DeliveryPrompt from '../../../components/orders/DeliveryPrompt';
 import PaymentPrompt from '../../../components/orders/PaymentPrompt';
 import Page from '../../../components/Page';
 import Photo from '../../../components/Photo';
+import QuietButton from '../../../components/QuietButton';
 import Section from '../../../components/Section';
-import { palette } from '../../../constants/theme';
 import { useLookup } from '../../../hooks/useLookup';
-import { getOrderWithTimeline } from '../../../services/register/orders';
-import { showOrderNo } from '../../../utils/show';
+import { EVENTS_AT_A_TIME, getOrderPage } from '../../../services/register/orderPage';
+import { showOrderName, showOrderNo } from '../../../utils/show';
+import { DiscountPrompt, RefundPrompt } from './AmountPrompts';
 import DeleteOrder from './DeleteOrder';
+import NewDatePrompt from './NewDatePrompt';
+import OrderMeasurements from './OrderMeasurements';
+import OrderMessage from './OrderMessage';
 import OrderSummary from './OrderSummary';
 import StatusActions from './StatusActions';
 import Timeline from './Timeline';
 
+const OrderPayment = ({ order, onClose }) => {
+  const { t } = useTranslation();
+  return <PaymentPrompt name={showOrderName(t, order)} orders={[order]} onClose={onClose} />;
+};
+
+const DIALOGS = {
+  delivery: DeliveryPrompt,
+  payment: OrderPayment,
+  discount: DiscountPrompt,
+  refund: RefundPrompt,
+  newDate: NewDatePrompt,
+  message: OrderMessage,
+};
+
+/** What is seldom needed stands below the timeline and the measurements. */
+function RareActions({ order, onAsk }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const startFrom = (params) => navigation.push('OrderForm', params);
+  return (
+    <View style={layout.chips}>
+      <QuietButton
+        tinted
+        icon="repeat"
+        label={t('order.again')}
+        onPress={() => startFrom({ againId: order.id })}
+      />
+      {order.status === 'delivered' && (
+        <QuietButton
+          tinted
+          icon="cut-outline"
+          label={t('order.alteration')}
+          onPress={() => startFrom({ altersId: order.id })}
+        />
+      )}
+      {order.totalPrice > 0 && (
+        <QuietButton
+          tinted
+          icon="pricetag-outline"
+          label={t('payment.discount')}
+          onPress={() => onAsk('discount')}
+        />
+      )}
+      {order.advancePaid > 0 && (
+        <QuietButton
+          tinted
+          icon="cash-outline"
+          label={t('payment.refund')}
+          onPress={() => onAsk('refund')}
+        />
+      )}
+    </View>
+  );
+}
+
 export default function OrderScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
-  const lookup = useLookup(getOrderWithTimeline, id);
+  const [latest, setLatest] = useState(EVENTS_AT_A_TIME);
+  const lookup = useLookup(getOrderPage, { id, latest });
   const [asking, setAsking] = useState(null);
   const order = lookup.data;
+  const Dialog = DIALOGS[asking];
   const edit = {
     icon: 'create-outline',
     label: t('common.edit'),
-    onPress: () => navigation.navigate('OrderForm', { id }),
+    onPress: () => navigation.push('OrderForm', { id }),
   };
   return (
     <Page
@@ -43,27 +104,20 @@ export default function OrderScreen({ navigation, route }) {
       <Loaded lookup={lookup}>
         {() => (
           <ScrollView contentContainerStyle={layout.content}>
-            <OrderSummary order={order} onPay={() => setAsking('payment')} />
-            <Timeline order={order} />
-            <Section title={t('measurements.title')}>
-              {order.measurementSnapshot ? (
-                <MeasurementGrid set={order.measurementSnapshot} />
-              ) : (
-                <AppText variant="detail" color={palette.muted}>
-                  {t('order.noMeasurements')}
-                </AppText>
-              )}
-            </Section>
+            <OrderSummary order={order} onAsk={setAsking} />
+            <Timeline order={order} onEarlier={() => setLatest(latest + 5 * EVENTS_AT_A_TIME)} />
+            <OrderMeasurements order={order} />
             {order.photoUri && (
               <Section title={t('photo.reference')}>
                 <Photo name={order.photoUri} label={t('photo.reference')} />
               </Section>
             )}
+            <RareActions order={order} onAsk={setAsking} />
             <DeleteOrder order={order} />
-            {asking && (
-              <PaymentPrompt
+            {Dialog && (
+              <Dialog
                 order={order}
-                isDelivery={asking === 'delivery'}
+                onMoved={() => setAsking('message')}
                 onClose={() => setAsking(null)}
               />
             )}

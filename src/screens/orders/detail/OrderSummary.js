@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
@@ -9,6 +8,7 @@ import Pill from '../../../components/Pill';
 import QuietButton from '../../../components/QuietButton';
 import Touch from '../../../components/Touch';
 import { palette } from '../../../constants/theme';
+import { useRegister } from '../../../context/RegisterContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDocumentContext } from '../../../hooks/useDocumentContext';
 import { useOpenLink } from '../../../hooks/useOpenLink';
@@ -17,13 +17,15 @@ import { balanceOf } from '../../../rules/money';
 import { exportReceipt } from '../../../services/documents/exportPdf';
 import { leftToRight } from '../../../utils/script';
 import { showDay, showItems } from '../../../utils/show';
+import LinkedOrders from './LinkedOrders';
 import MoneyStrip from './MoneyStrip';
-import ReadyMessage from './ReadyMessage';
 
-export default function OrderSummary({ order, onPay }) {
-  const { t } = useTranslation();
+/** `onAsk` opens one of the page's dialogs by name. */
+export default function OrderSummary({ order, onAsk }) {
   const navigation = useNavigation();
   const context = useDocumentContext();
+  const { t } = context;
+  const { register } = useRegister();
   const openLink = useOpenLink();
   const { attempt, isBusy } = useAttempt();
   const dated = (field) => `${t(`order.${field}`)}: ${showDay(t, order[field], context.today)}`;
@@ -44,7 +46,11 @@ export default function OrderSummary({ order, onPay }) {
           label={t('customer.call')}
           onPress={() => openLink(callLink(order.customerPhone))}
         />
-        {order.status === 'done' && <ReadyMessage order={order} />}
+        <IconTile
+          icon="chatbubble-outline"
+          label={t('message.title')}
+          onPress={() => onAsk('message')}
+        />
       </View>
       <View>
         <View style={layout.ends}>
@@ -60,17 +66,26 @@ export default function OrderSummary({ order, onPay }) {
       </View>
       {order.notes && <AppText>{order.notes}</AppText>}
       <MoneyStrip order={order} />
-      <View style={layout.wrap}>
+      <View style={layout.chips}>
         {balanceOf(order) > 0 && (
-          <QuietButton tinted icon="cash-outline" label={t('payment.receive')} onPress={onPay} />
+          <QuietButton tinted label={t('payment.receive')} onPress={() => onAsk('payment')} />
+        )}
+        {order.status === 'pending' && (
+          <QuietButton tinted label={t('order.newDate')} onPress={() => onAsk('newDate')} />
         )}
         <QuietButton
           tinted
-          icon="document-text-outline"
-          label={t(isBusy ? 'pdf.working' : 'order.receipt')}
-          onPress={() => attempt(() => exportReceipt(context, order), 'pdfFailed')}
+          label={t('order.cuttingSlip')}
+          onPress={() => navigation.navigate('CuttingSlip', { id: order.id })}
+        />
+        <QuietButton
+          tinted
+          busy={isBusy}
+          label={t('order.receipt')}
+          onPress={() => attempt(() => exportReceipt(context, register, order.id), 'pdfFailed')}
         />
       </View>
+      <LinkedOrders linked={order.linked} />
     </Card>
   );
 }

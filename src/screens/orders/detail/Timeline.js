@@ -3,16 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import { layout } from '../../../components/layout';
+import QuietButton from '../../../components/QuietButton';
 import Section from '../../../components/Section';
 import { palette, space, tones } from '../../../constants/theme';
 import { useToday } from '../../../context/TodayContext';
 import { showMoment } from '../../../utils/show';
+import TakeBack from './TakeBack';
 import { eventDetails, nextStep } from './timelineWords';
 
 const MARKS = {
   placed: { icon: 'receipt-outline', tone: tones.pending },
   edited: { icon: 'create-outline', tone: tones.pending },
   paid: { icon: 'cash-outline', tone: tones.done },
+  takenBack: { icon: 'close', tone: tones.late },
+  refunded: { icon: 'cash-outline', tone: tones.late },
+  discounted: { icon: 'pricetag-outline', tone: tones.pending },
+  collected: { icon: 'bag-outline', tone: tones.delivered },
+  undone: { icon: 'arrow-undo-outline', tone: tones.late },
   done: { icon: 'checkmark', tone: tones.done },
   reopened: { icon: 'refresh', tone: tones.late },
   delivered: { icon: 'bag-check-outline', tone: tones.delivered },
@@ -22,7 +29,7 @@ function Entry({ event, context }) {
   const { t, today } = context;
   const { icon, tone } = MARKS[event.type];
   return (
-    <View accessible role="listitem" style={styles.entry}>
+    <View accessible={!event.payment} role="listitem" style={styles.entry}>
       <View style={styles.rail}>
         <View style={[styles.mark, { backgroundColor: tone.ground }]}>
           <Icon name={icon} size={17} color={tone.ink} />
@@ -36,25 +43,34 @@ function Entry({ event, context }) {
             {showMoment(t, event.at, today)}
           </AppText>
         </View>
-        {eventDetails(context, event).map((line) => (
-          <AppText key={line} variant="detail" color={palette.muted}>
-            {line}
-          </AppText>
-        ))}
+        <View style={layout.ends}>
+          <View style={styles.details}>
+            {eventDetails(context, event).map((line) => (
+              <AppText key={line} variant="detail" color={palette.muted}>
+                {line}
+              </AppText>
+            ))}
+          </View>
+          {event.payment && <TakeBack payment={event.payment} />}
+        </View>
       </View>
     </View>
   );
 }
 
-export default function Timeline({ order }) {
+/** `onEarlier` shows more, where the order's events do not reach back to its placing. */
+export default function Timeline({ order, onEarlier }) {
   const { t, i18n } = useTranslation();
-  const context = { t, language: i18n.language, today: useToday() };
+  const context = { t, language: i18n.language, today: useToday(), customers: order.customers };
   const awaited = nextStep(context, order);
   return (
     <Section title={t('timeline.title')}>
+      {order.events[0].type !== 'placed' && (
+        <QuietButton icon="chevron-up" label={t('timeline.earlier')} onPress={onEarlier} />
+      )}
       <View role="list" aria-label={t('timeline.title')}>
         {order.events.map((event) => (
-          <Entry key={event.id} event={event} context={context} />
+          <Entry key={event.sequence} event={event} context={context} />
         ))}
         <View accessible role="listitem" style={[styles.entry, styles.last]}>
           <View style={[styles.mark, awaited ? styles.open : styles.closed]}>
@@ -70,7 +86,8 @@ export default function Timeline({ order }) {
 }
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', gap: 12 },
+  entry: { flexDirection: 'row', gap: space.ms },
+  details: { flexShrink: 1 },
   last: { alignItems: 'center' },
   rail: { alignItems: 'center' },
   mark: { width: 32, height: 32, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },

@@ -4,6 +4,11 @@ import { daysBetween } from '../../../utils/days';
 import { showDay, showGarment, showRupees } from '../../../utils/show';
 
 const CHANGE_LABELS = {
+  customerId: 'order.customer',
+  piecesTaken: 'order.piecesTaken',
+  advance: 'order.advancePaid',
+  styles: 'measurements.styles',
+  // Format 1 wrote a customer's name, and the sum of all payments as `advancePaid`.
   customerName: 'order.customer',
   garmentLabel: 'order.garment',
   quantity: 'order.quantity',
@@ -17,9 +22,21 @@ const CHANGE_LABELS = {
   measurementSnapshot: 'measurements.title',
 };
 
-function showValue({ t, language, today }, field, value) {
+/** With the phone where the name alone would not tell two customers apart. */
+function showCustomer({ t, customers }, id) {
+  const customer = customers.find((candidate) => candidate.id === id);
+  if (!customer) return t('timeline.deletedCustomer');
+  const hasNamesake = customers.some((other) => other !== customer && other.name === customer.name);
+  return hasNamesake
+    ? t('timeline.namesake', { name: customer.name, phone: customer.phone })
+    : customer.name;
+}
+
+function showValue(context, field, value) {
+  const { t, language, today } = context;
+  if (field === 'customerId') return showCustomer(context, value);
   if (field === 'orderDate' || field === 'deliveryDate') return showDay(t, value, today);
-  if (field === 'totalPrice' || field === 'advancePaid') return showRupees(t, value);
+  if (['totalPrice', 'advance', 'advancePaid'].includes(field)) return showRupees(t, value);
   if (field === 'garmentLabel') return showGarment(language, value);
   return field === 'status' ? t(`status.${value}`) : value;
 }
@@ -27,7 +44,7 @@ function showValue({ t, language, today }, field, value) {
 function describeChange(context, { field, from, to }) {
   const { t } = context;
   const label = t(CHANGE_LABELS[field]);
-  if (from === undefined) return t('timeline.changed', { label });
+  if (from === to) return t('timeline.changed', { label });
   return t('timeline.changedFrom', {
     label,
     before: showValue(context, field, from),
@@ -46,7 +63,15 @@ export function eventDetails(context, { type, note }) {
   const { t } = context;
   if (type === 'edited') return note.changes.map((change) => describeChange(context, change));
   if (type === 'done') return [punctuality(t, note)];
-  if (type === 'paid') return [showRupees(t, note.amount)];
+  if (type === 'collected') return [t('order.piecesTakenOf', note)];
+  if (type === 'undone')
+    return [
+      t('timeline.restored', {
+        status: t(`status.${note.restored.status}`),
+        total: showRupees(t, note.restored.totalPrice),
+      }),
+    ];
+  if (note.amount) return [showRupees(t, Math.abs(note.amount))];
   return note.advance > 0 ? [t('timeline.advance', { amount: showRupees(t, note.advance) })] : [];
 }
 

@@ -1,9 +1,8 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import CustomerRow from '../../../components/CustomerRow';
-import Field from '../../../components/form/Field';
 import TextField from '../../../components/form/TextField';
 import { layout } from '../../../components/layout';
 import Loaded from '../../../components/Loaded';
@@ -19,23 +18,21 @@ function ChosenCustomer({ value, onChange }) {
   const { t } = useTranslation();
   const lookup = useLookup(getCustomer, value, { keepPrevious: false });
   return (
-    <Field label={t('order.customer')}>
-      <View style={[layout.listRow, styles.row, styles.chosen]}>
-        <View style={layout.fill}>
-          <Loaded lookup={lookup}>
-            {({ name, phone }) => (
-              <>
-                <AppText variant="strong">{name}</AppText>
-                <AppText variant="detail" color={palette.muted}>
-                  {leftToRight(phone)}
-                </AppText>
-              </>
-            )}
-          </Loaded>
-        </View>
-        <QuietButton label={t('order.changeCustomer')} onPress={() => onChange(null)} />
+    <View style={[layout.listRow, styles.row, styles.chosen]}>
+      <View style={layout.fill}>
+        <Loaded lookup={lookup}>
+          {({ name, phone }) => (
+            <>
+              <AppText variant="strong">{name}</AppText>
+              <AppText variant="detail" color={palette.muted}>
+                {leftToRight(phone)}
+              </AppText>
+            </>
+          )}
+        </Loaded>
       </View>
-    </Field>
+      <QuietButton label={t('order.changeCustomer')} onPress={() => onChange(null)} />
+    </View>
   );
 }
 
@@ -76,7 +73,8 @@ function CustomerSearch({ problem, refusal, onChange, onNew }) {
         {found.hasNextPage && (
           <QuietButton
             icon="chevron-down"
-            label={t('order.moreCustomers')}
+            label={t('common.more')}
+            name={`${t('common.more')}: ${t('customers.title')}`}
             onPress={() => found.fetchNextPage()}
           />
         )}
@@ -85,9 +83,11 @@ function CustomerSearch({ problem, refusal, onChange, onNew }) {
   );
 }
 
-export default function CustomerPicker(props) {
+function CustomerPicker(props) {
   return props.value ? <ChosenCustomer {...props} /> : <CustomerSearch {...props} />;
 }
+
+export default memo(CustomerPicker);
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: 0, marginBottom: 0 },

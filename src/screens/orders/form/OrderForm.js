@@ -1,51 +1,93 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Chips from '../../../components/form/Chips';
+import { View } from 'react-native';
+import AppText from '../../../components/AppText';
+import Caution from '../../../components/Caution';
 import ChoiceField from '../../../components/form/ChoiceField';
 import DateField from '../../../components/form/DateField';
 import FormPage from '../../../components/form/FormPage';
-import PhotoField from '../../../components/form/PhotoField';
 import TextField from '../../../components/form/TextField';
+import { layout } from '../../../components/layout';
+import DayStrip from '../../../components/orders/DayStrip';
+import QuietButton from '../../../components/QuietButton';
+import { palette } from '../../../constants/theme';
 import { useToday } from '../../../context/TodayContext';
 import { useForm } from '../../../hooks/useForm';
-import { findGarment } from '../../../rules/garments';
+import { useStableCallback } from '../../../hooks/useStableCallback';
+import { parseRupees } from '../../../rules/money';
+import { priceOf } from '../../../rules/orders';
+import { orNull } from '../../../rules/problems';
 import { STATUSES } from '../../../rules/status';
-import { bookOrder, editOrder } from '../../../services/register/orders';
-import { shiftDay } from '../../../utils/days';
-import { showGarment } from '../../../utils/show';
+import { editOrder } from '../../../services/register/orderEdits';
+import { bookSlip } from '../../../services/register/slips';
+import { sumOf } from '../../../utils/collections';
+import { showRupees } from '../../../utils/show';
 import CustomerPicker from './CustomerPicker';
-import MeasurementChoice from './MeasurementChoice';
-import PriceFields from './PriceFields';
+import OrderLine from './OrderLine';
+import { blankLine, startingValues } from './startingValues';
 
-const DAYS_AHEAD = { today: 0, tomorrow: 1, inAWeek: 7 };
+function Totals({ values, garmentTypes, edited, save }) {
+  const { t } = useTranslation();
+  const total = orNull(() =>
+    sumOf(values.lines, (line) => parseRupees(priceOf(line, garmentTypes))),
+  );
+  const laterPayments = edited ? edited.advancePaid - edited.advance : 0;
+  const balance = orNull(() => total - parseRupees(values.advance) - laterPayments);
+  if (!total) return save;
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <AppText
+          variant="caption"
+          color={palette.muted}
+        >{`${t('money.total')}: ${showRupees(t, total)}`}</AppText>
+        <AppText variant="label">{`${t('money.balance')}: ${balance === null || balance < 0 ? '–' : showRupees(t, balance)}`}</AppText>
+      </View>
+      <View style={layout.fill}>{save}</View>
+    </View>
+  );
+}
 
-const typedFrom = (order, { language, today, customerId }) => ({
-  customerId: order?.customerId ?? customerId ?? null,
-  garment: order ? showGarment(language, order.garmentLabel) : '',
-  quantity: String(order?.quantity ?? 1),
-  measurements: order ? 'keep' : 'matching',
-  orderDate: order?.orderDate ?? today,
-  deliveryDate: order?.deliveryDate ?? '',
-  totalPrice: String(order?.totalPrice ?? ''),
-  advancePaid: String(order?.advancePaid ?? ''),
-  notes: order?.notes ?? '',
-  photoUri: order?.photoUri ?? null,
-  // Left out otherwise, so that Undo can still move the order while its form is open.
-  ...(order?.status === 'delivered' && { status: order.status }),
-});
+/** What only an order that has been handed over, whole or in part, has to set back. */
+function HandOverFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.values.status && (
+        <ChoiceField
+          label={t('order.status')}
+          options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
+          {...form.field('status')}
+        />
+      )}
+      {'piecesTaken' in form.values && (
+        <TextField label={t('order.piecesTaken')} kind="whole" {...form.field('piecesTaken')} />
+      )}
+    </>
+  );
+}
 
-export default function OrderForm({ title, order, garmentTypes }) {
+export default function OrderForm({ title, ...start }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { customerId, picked } = useRoute().params ?? {};
   const today = useToday();
+  const { edited, altered, garmentTypes } = start;
+  // The price that is saved is the one that was shown.
+  const priced = (typed) => ({
+    ...typed,
+    lines: typed.lines.map((line) => ({ ...line, price: priceOf(line, garmentTypes) })),
+  });
   const form = useForm({
-    initial: typedFrom(order, { language: i18n.language, today, customerId }),
-    save: (tx, typed) => (order ? editOrder(tx, order.id, typed) : bookOrder(tx, typed)),
-    onSaved: (id) => (order ? navigation.goBack() : navigation.replace('Order', { id })),
+    initial: startingValues(start, { customerId, language: i18n.language }),
+    save: (tx, typed, answers) =>
+      edited ? editOrder(tx, edited.id, typed, answers) : bookSlip(tx, priced(typed)),
+    onSaved: (ids) => (edited ? navigation.goBack() : navigation.replace('Order', { id: ids[0] })),
   });
   const { values, change } = form;
+  const { lines } = values;
+  const orderDate = values.orderDate ?? today;
 
   // The customer and measurement forms hand back what they saved.
   useEffect(() => {
@@ -54,79 +96,46 @@ export default function OrderForm({ title, order, garmentTypes }) {
     navigation.setParams({ picked: undefined });
   }, [picked, change, navigation]);
 
-  const garmentType = findGarment(garmentTypes, values.garment);
-  const garments = garmentTypes
-    .filter((type) => !type.isRemoved)
-    .map((type) => ({ value: type.id, label: showGarment(i18n.language, type.name) }));
-  const setGarment = (garment) => change({ garment, ...(!order && { measurements: 'matching' }) });
-  const setCustomer = (id) =>
-    change({
-      customerId: id,
-      measurements: order && id === order.customerId ? 'keep' : 'matching',
-    });
-  const shortcuts = Object.entries(DAYS_AHEAD).map(([name, days]) => ({
-    value: shiftDay(today, days),
-    label: t(`order.${name}`),
-  }));
-  const openForm = (screen, params) => {
+  const openForm = useStableCallback((screen, params) => {
     form.keepDraft();
-    navigation.push(screen, { ...params, isForOrder: true });
-  };
+    navigation.push(screen, params);
+  });
+  const addCustomer = useCallback(
+    (typed) => openForm('CustomerForm', { typed, forField: 'customerId' }),
+    [openForm],
+  );
+  const addLine = useStableCallback(() =>
+    change({ lines: [...lines, blankLine(Math.max(...lines.map(({ key }) => key)) + 1)] }),
+  );
 
   return (
-    <FormPage title={title} form={form}>
-      {values.status && (
-        <ChoiceField
-          label={t('order.status')}
-          options={STATUSES.map((value) => ({ value, label: t(`status.${value}`) }))}
-          {...form.field('status')}
-        />
-      )}
-      <CustomerPicker
-        {...form.field('customerId')}
-        onChange={setCustomer}
-        onNew={(typed) => openForm('CustomerForm', { typed })}
-      />
-      <TextField
-        label={t('order.garment')}
-        placeholder={t('order.garmentHint')}
-        {...form.field('garment')}
-        onChange={setGarment}
-      >
-        <Chips
-          label={t('settings.garmentTypes')}
-          options={garments}
-          value={garmentType?.id}
-          onChange={(id) => setGarment(garments.find(({ value }) => value === id).label)}
-        />
-      </TextField>
-      <TextField label={t('order.quantity')} kind="whole" {...form.field('quantity')} />
-      {values.customerId && (
-        <MeasurementChoice
-          {...form.field('measurements')}
-          customerId={values.customerId}
-          garmentTypeId={garmentType?.id}
-          savedCopy={order?.measurementSnapshot}
-          onTake={() =>
-            openForm('Measurements', {
-              customerId: values.customerId,
-              garmentTypeId: garmentType?.id,
-            })
+    <FormPage
+      title={title}
+      form={form}
+      around={(save) => <Totals {...start} values={values} save={save} />}
+    >
+      <HandOverFields form={form} />
+      <CustomerPicker {...form.field('customerId')} onNew={addCustomer} />
+      {lines.map((line, index) => (
+        <OrderLine
+          key={line.key}
+          form={form}
+          index={index}
+          garmentTypes={garmentTypes}
+          kept={line.altersId ? altered : edited}
+          isEdit={Boolean(edited)}
+          openForm={openForm}
+          onRemove={
+            lines.length > 1 && (() => change({ lines: lines.filter((other) => other !== line) }))
           }
         />
-      )}
-      <DateField label={t('order.orderDate')} {...form.field('orderDate')} />
-      <DateField label={t('order.deliveryDate')} {...form.field('deliveryDate')}>
-        <Chips label={t('order.shortcuts')} options={shortcuts} {...form.field('deliveryDate')} />
+      ))}
+      {!edited && <QuietButton tinted icon="add" label={t('order.addGarment')} onPress={addLine} />}
+      <DayStrip {...form.field('deliveryDate')} />
+      <TextField label={t('order.advancePaid')} kind="whole" {...form.field('advance')} />
+      <DateField label={t('order.orderDate')} {...form.field('orderDate')} value={orderDate}>
+        {orderDate > today && <Caution>{t('order.futureOrderDate')}</Caution>}
       </DateField>
-      <PriceFields form={form} />
-      <TextField
-        label={t('common.notes')}
-        placeholder={t('order.notesHint')}
-        kind="notes"
-        {...form.field('notes')}
-      />
-      <PhotoField form={form} label={t('photo.reference')} />
     </FormPage>
   );
 }

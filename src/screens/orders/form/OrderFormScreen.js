@@ -1,22 +1,41 @@
 import { useTranslation } from 'react-i18next';
 import FormLoader from '../../../components/form/FormLoader';
-import { listGarmentTypes } from '../../../services/register/garmentTypes';
-import { getOrder } from '../../../services/register/orders';
+import { sourceSet } from '../../../rules/measurements';
+import { listGarmentChoices } from '../../../services/register/garmentTypes';
+import { listMeasurementSets } from '../../../services/register/measurementSets';
+import { getOrder, listSlip } from '../../../services/register/orderRecord';
 import OrderForm from './OrderForm';
 
-async function getForOrderForm(sql, id) {
-  const order = id && (await getOrder(sql, id));
-  return order === null ? null : { order, garmentTypes: await listGarmentTypes(sql) };
+/** The orders to take again, the first being the one asked for, each with the set it was cut from. */
+async function listRepeated(sql, order, isWholeSlip) {
+  const mates = isWholeSlip ? (await listSlip(sql, order)).filter(({ id }) => id !== order.id) : [];
+  const repeated = [];
+  for (const line of [order, ...mates])
+    repeated.push({
+      ...line,
+      sourceTypeId: sourceSet(await listMeasurementSets(sql, line.customerId), line)?.garmentTypeId,
+    });
+  return repeated;
+}
+
+async function getForOrderForm(sql, { id, altersId, againId, isWholeSlip }) {
+  const garmentTypes = await listGarmentChoices(sql);
+  if (!(id ?? altersId ?? againId)) return { garmentTypes };
+  const order = await getOrder(sql, id ?? altersId ?? againId);
+  if (!order) return null;
+  if (againId) return { garmentTypes, repeated: await listRepeated(sql, order, isWholeSlip) };
+  return { garmentTypes, [id ? 'edited' : 'altered']: order };
 }
 
 export default function OrderFormScreen({ route }) {
   const { t } = useTranslation();
-  const id = route.params?.id;
+  const { id, altersId, againId, isWholeSlip } = route.params ?? {};
+  const title = t((id && 'order.edit') || (altersId && 'order.alteration') || 'order.new');
   return (
     <FormLoader
-      title={t(id ? 'order.edit' : 'order.new')}
+      title={title}
       find={getForOrderForm}
-      input={id}
+      input={{ id, altersId, againId, isWholeSlip }}
       Form={OrderForm}
     />
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Chips from '../../../components/form/Chips';
+import Toggle from '../../../components/form/Toggle';
 import IconTile from '../../../components/IconTile';
 import { layout } from '../../../components/layout';
 import Loaded from '../../../components/Loaded';
@@ -19,8 +20,8 @@ import ExportButton from './ExportButton';
 
 const FILTERS = ['all', 'pending', 'done'];
 
-// Pending work is read from the most urgent on, and history from the most recent back.
-const filtered = (filter) => ({ filter, latestFirst: filter !== 'pending' });
+// What is still in the shop is read from the oldest on, and history from the most recent back.
+const filtered = (filter) => ({ filter, latestFirst: filter === 'all' || filter === 'done' });
 
 export default function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -53,7 +54,7 @@ export default function OrdersScreen({ navigation, route }) {
           <Chips
             label={t('order.status')}
             options={FILTERS.map((value) => ({ value, label: t(`orders.filters.${value}`) }))}
-            value={view.filter}
+            value={view.filter === 'ready' ? 'done' : view.filter}
             onChange={(value) => change(filtered(value))}
           />
           <IconTile
@@ -63,6 +64,13 @@ export default function OrdersScreen({ navigation, route }) {
             onPress={() => change({ latestFirst: !view.latestFirst })}
           />
         </View>
+        {(view.filter === 'done' || view.filter === 'ready') && (
+          <Toggle
+            label={t('orders.filters.ready')}
+            value={view.filter === 'ready'}
+            onChange={(isOn) => change(filtered(isOn ? 'ready' : 'done'))}
+          />
+        )}
       </SearchBox>
       <Loaded lookup={orders}>
         {() => <OrderList ref={list} lookup={orders} view={view} ListEmptyComponent={empty} />}

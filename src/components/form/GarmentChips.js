@@ -1,0 +1,39 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { findGarment, garmentsLike } from '../../rules/garments';
+import { showGarment } from '../../utils/show';
+import QuietButton from '../QuietButton';
+import Chips from './Chips';
+
+/** The garments that match what is typed, a few at first. `onChoose` gets a name as it is shown. */
+export default function GarmentChips({ types, typed, atFirst, onChoose }) {
+  const { t, i18n } = useTranslation();
+  const [limit, setLimit] = useState(atFirst);
+  const [typedBefore] = useState(typed);
+  const chosen = findGarment(types, typed);
+  const matching = chosen || typed === typedBefore ? types : garmentsLike(types, typed);
+  const options = matching
+    .slice(0, limit)
+    .map(({ name }) => showGarment(i18n.language, name))
+    .map((label) => ({ value: label, label }));
+  return (
+    <>
+      {options.length > 0 && (
+        <Chips
+          label={t('settings.garmentTypes')}
+          options={options}
+          value={chosen && showGarment(i18n.language, chosen.name)}
+          onChange={onChoose}
+        />
+      )}
+      {matching.length > limit && (
+        <QuietButton
+          icon="chevron-down"
+          label={t('common.more')}
+          name={`${t('common.more')}: ${t('settings.garmentTypes')}`}
+          onPress={() => setLimit(limit + 20)}
+        />
+      )}
+    </>
+  );
+}
