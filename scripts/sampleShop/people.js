@@ -18,6 +18,8 @@ function madeUpCustomer(random, urduPercent) {
   return {
     name: `${random.pick(GIVEN)[script]} ${random.pick(FAMILY)[script]}`,
     phone: `03${random.between(0, 4)}${random.between(0, 9)} ${random.between(1000000, 9999999)}`,
+    bookNo: random.chance(30) ? String(random.between(1, 2000)) : '',
+    notes: random.chance(10) ? random.pick(['Model Town', 'Gulberg', 'Likes a loose fit']) : '',
   };
 }
 

@@ -1,9 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import Notice from './Notice';
 
-export default function NoMatch() {
+export default function NoMatch({ searchText }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const add = {
+    icon: 'person-add-outline',
+    label: t('search.addCustomer'),
+    onPress: () => navigation.push('CustomerForm', { typed: searchText }),
+  };
   return (
-    <Notice icon="search-outline" title={t('common.noMatch')} hint={t('common.noMatchHint')} />
+    <Notice
+      icon="search-outline"
+      title={t('common.noMatch')}
+      hint={t('common.noMatchHint')}
+      action={add}
+    />
   );
 }

@@ -37,7 +37,13 @@ export function useLookup(find, input, { keepPrevious = true } = {}) {
   });
 }
 
-const allRows = ({ pages }) => pages.flatMap((page) => page.rows.filter((row) => !row.hasLeft));
+/** The first of a search's sound-alikes, and the first found by its notes, get a `heading`. */
+const allRows = ({ pages }) =>
+  pages
+    .flatMap((page) => page.rows.filter((row) => !row.hasLeft))
+    .map((row, index, rows) =>
+      row.match === rows[index - 1]?.match ? row : { ...row, heading: row.match },
+    );
 
 /** Runs `list(sql, view, after)` a page at a time. Each view has its own answer, so none overtakes. */
 export function usePagedLookup(list, view) {

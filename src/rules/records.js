@@ -4,7 +4,7 @@ import { UNITS } from './measurements';
 import { parsePhone } from './phones';
 import { parsePhotoName } from './photos';
 import { parseFields, Problem } from './problems';
-import { oneOf, optional, parseMessage, parseName, parseNotes } from './text';
+import { oneOf, optional, parseMessage, parseName, parseNotes, plainText } from './text';
 
 export const parseShop = (typed) =>
   parseFields(
@@ -18,9 +18,22 @@ export const parseShop = (typed) =>
     typed,
   );
 
+function parseBookNo(typed) {
+  const text = plainText(typed);
+  if (text.length > 12 || !/^[\da-z\u0621-\u06D3][\da-z\u0621-\u06D3 /-]*$/i.test(text))
+    throw new Problem('bookNo');
+  return text;
+}
+
 export const parseCustomer = (typed) =>
   parseFields(
-    { name: parseName, phone: parsePhone, notes: parseNotes, photoUri: parsePhotoName },
+    {
+      name: parseName,
+      phone: parsePhone,
+      bookNo: optional(parseBookNo),
+      notes: parseNotes,
+      photoUri: parsePhotoName,
+    },
     typed,
   );
 

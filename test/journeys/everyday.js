@@ -1,6 +1,6 @@
 // More of a tailor's day. Each journey runs in the browser and on the phone's code path.
 import { stepsFor } from '../../scripts/drive/steps';
-import { shopWithCustomer, shopWithOrder, startShop } from './shops';
+import { dueIn, shopWithCustomer, shopWithOrder, startShop } from './shops';
 
 const AWKWARD_NAME = '<b>Ali</b> & "Sons" {{shop}} $t(common.save) $& O\'Neil; --';
 
@@ -77,6 +77,39 @@ export const everydayJourneys = {
     await user.seeLabel('Chest: 40½');
     await steps.back();
     await steps.seeCounts(2, 1, 0);
+  },
+
+  async 'a name is found in the other script, and one that is not found is added from the search'(
+    user,
+    expect,
+  ) {
+    const steps = await startShop(user, async (shop) => {
+      await shop.order(await shop.customer({ name: 'بلال' }), dueIn(1));
+      await shop.order(await shop.customer({ name: 'Bilal Khan', phone: '03217654321' }), dueIn(1));
+    });
+    await user.tap('Orders');
+    await user.type('Search', 'bilal');
+    await user.see('Sounds like');
+    await user.see('بلال');
+    expect(await user.printed('Export PDF')).toContain('Total of 1 order');
+    await user.type('Search', 'Hina 0345 1112223');
+    await user.tap('Add this customer');
+    await user.seeTyped('Name', 'Hina');
+    await user.seeTyped('Phone', '0345 1112223');
+    await user.type('Book number', '417');
+    await steps.save();
+    await user.see('No. 417');
+
+    await user.tap('Add family member');
+    await user.type('Book number', '417');
+    await user.see('This book number also belongs to Hina. You can still save.');
+    await user.type('Name', 'hina');
+    await steps.save();
+    await user.see('Hina is already here');
+    await user.tap('Cancel');
+    await user.type('Name', 'Zara');
+    await steps.save();
+    await user.seeButton('On the same phone: Hina');
   },
 
   async 'an edit says what changed, and a deleted order is gone'(user) {

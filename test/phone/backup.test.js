@@ -76,7 +76,7 @@ test('a picked folder gets a backup at once, and a lost one brings the reminder 
   const card = phoneStorage.path('outside', 'card');
   expect(fs.readdirSync(card)).toHaveLength(1);
   fs.rmSync(card, { recursive: true });
-  await steps.addCustomer();
+  await steps.addCustomer('Sana');
   await steps.back();
   const { now } = Date;
   const tomorrow = jest.spyOn(Date, 'now').mockImplementation(() => now() + 86_400_000);

@@ -8,7 +8,8 @@ import {
 } from '../../src/rules/measurements';
 import { parseRupees } from '../../src/rules/money';
 import { parseSlip } from '../../src/rules/orders';
-import { normalizePhone, parsePhone } from '../../src/rules/phones';
+import { isOddMobile, normalizePhone, parsePhone } from '../../src/rules/phones';
+import { parseCustomer } from '../../src/rules/records';
 import { parseName, parseNotes } from '../../src/rules/text';
 import { showMeasurement } from '../../src/utils/showMeasurements';
 import { orderForm, TODAY } from '../support/shop';
@@ -24,7 +25,8 @@ function problemsOf(read) {
 
 describe('phones', () => {
   test.each([
-    '03001234567',
+    '0300 123 4567',
+    '0300/1234567',
     '0300-1234567',
     '0300 123 4567',
     '+92 300 1234567',
@@ -45,7 +47,30 @@ describe('phones', () => {
     ['(042) 35761234', 'tel:04235761234'],
     ['+971 50 123 4567', 'tel:+971501234567'],
     ['00971 50 123 4567', 'tel:+971501234567'],
+    ['+971 050 123 4567', 'tel:+971501234567'],
+    ['971501234567', 'tel:+971501234567'],
+    ['+44 (0) 7700 900123', 'tel:+447700900123'],
+    ['+39 06 1234 5678', 'tel:+390612345678'],
+    ['+880 1712 345678', 'tel:+8801712345678'],
+    ['+20 10 1234 5678', 'tel:+201012345678'],
   ])('%s is dialled as %s', (typed, link) => expect(callLink(parsePhone(typed))).toBe(link));
+
+  test('a mobile number without 11 digits warns, and is still accepted', () => {
+    const numbers = ['0300123456', '030012345678', '03001234567', '042 35761234'];
+    expect(numbers.map((typed) => isOddMobile(parsePhone(typed)))).toEqual([
+      true,
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  test('a book number is up to 12 letters and digits', () => {
+    const parse = (bookNo) => parseCustomer({ name: 'Ali', phone: '03001234567', bookNo });
+    expect(['۴۱۷', 'B-12', ' '].map((typed) => parse(typed).bookNo)).toEqual(['417', 'B-12', null]);
+    for (const typed of ['1234567890123', '<b>'])
+      expect(problemsOf(() => parse(typed))).toEqual({ bookNo: 'bookNo' });
+  });
 
   test('digits are stored as Western ones', () =>
     expect(parsePhone('۰۳۰۰ ۱۲۳۴۵۶۷')).toBe('0300 1234567'));

@@ -4,6 +4,7 @@ import { useToday } from '../../context/TodayContext';
 import { useRowRefresh } from '../../hooks/useLookup';
 import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import { listOrders } from '../../services/register/orderLists';
+import MatchHeading from '../MatchHeading';
 import PagedList from '../PagedList';
 import OrderRow from './OrderRow';
 
@@ -16,7 +17,16 @@ export default function OrderList({ lookup, view, ...props }) {
   const open = useCallback((id) => navigation.push('Order', { id }), [navigation]);
   const renderItem = useCallback(
     ({ item }) => (
-      <OrderRow {...item} movedTo={moved[item.id]} today={today} onOpen={open} onToggle={toggle} />
+      <>
+        {item.heading && <MatchHeading match={item.heading} />}
+        <OrderRow
+          {...item}
+          movedTo={moved[item.id]}
+          today={today}
+          onOpen={open}
+          onToggle={toggle}
+        />
+      </>
     ),
     [moved, open, today, toggle],
   );

@@ -313,10 +313,13 @@ export default {
     samePhone: 'On the same phone',
     bookNo: 'Book number',
     numbered: 'No. {{bookNo}}',
+    oddMobile: 'A mobile number has 11 digits. You can still save.',
+    sharedBookNo: 'This book number also belongs to {{names}}. You can still save.',
+    bookNoHint: 'From your paper book, if any',
   },
   customers: {
     title: 'Customers',
-    searchHint: 'Search by name or phone',
+    searchHint: 'Name, phone or book number',
     none: 'No customers yet',
     openOrders_one: '{{count}} open',
     openOrders_other: '{{count}} open',
@@ -519,6 +522,12 @@ export default {
       keep: 'Keep what it has',
       replace: 'Change to this',
     },
+    sameCustomer: {
+      title: '{{name}} is already here',
+      text: 'That customer has the same name and number. Using their record saves nothing from this form.',
+      yes: 'Use that customer',
+      no: 'Add another',
+    },
   },
   accounts: {
     title: 'Accounts',
@@ -585,6 +594,12 @@ export default {
       piko: 'Piko',
     },
   },
+  search: {
+    sound: 'Sounds like',
+    notes: 'Found in notes',
+    addCustomer: 'Add this customer',
+    notExported: 'Sound-alikes are left out of the PDF',
+  },
   problems: {
     required: 'Fill this in.',
     chooseOne: 'Choose one.',
@@ -647,5 +662,6 @@ export default {
     takeBackOverTotal: 'More would then have been received than the total. Raise the total first.',
     takeBackLaterFirst: 'Take back the later refund or correction first.',
     noPayments: 'This month has no payments to export',
+    bookNo: 'Use up to 12 letters and digits, like 417 or B-12.',
   },
 };

@@ -315,10 +315,13 @@ export default {
     samePhone: 'اسی نمبر پر',
     bookNo: 'کھاتہ نمبر',
     numbered: 'کھاتہ {{bookNo}}',
+    oddMobile: 'موبائل نمبر میں 11 ہندسے ہوتے ہیں۔ آپ پھر بھی محفوظ کر سکتے ہیں۔',
+    sharedBookNo: 'یہ کھاتہ نمبر {{names}} کا بھی ہے۔ آپ پھر بھی محفوظ کر سکتے ہیں۔',
+    bookNoHint: 'پرانے رجسٹر والا، اگر ہو',
   },
   customers: {
     title: 'گاہک',
-    searchHint: 'نام یا فون سے تلاش کریں',
+    searchHint: 'نام، فون یا کھاتہ نمبر',
     none: 'ابھی کوئی گاہک نہیں',
     openOrders_one: '{{count}} آرڈر باقی',
     openOrders_other: '{{count}} آرڈر باقی',
@@ -521,6 +524,12 @@ export default {
       keep: 'یہی رہنے دیں',
       replace: 'یہ والا لگائیں',
     },
+    sameCustomer: {
+      title: '{{name}} کا نام پہلے سے لکھا ہے',
+      text: 'اس گاہک کا نام اور نمبر یہی ہے۔ پرانا ریکارڈ کھولنے پر یہاں لکھی ہوئی کوئی بات محفوظ نہیں ہوگی۔',
+      yes: 'وہی گاہک ہے',
+      no: 'یہ کوئی اور ہے',
+    },
   },
   accounts: {
     title: 'حساب',
@@ -587,6 +596,12 @@ export default {
       piko: 'پیکو',
     },
   },
+  search: {
+    sound: 'ملتے جلتے نام',
+    notes: 'نوٹ میں ملا',
+    addCustomer: 'یہ گاہک لکھیں',
+    notExported: 'ملتے جلتے نام پی ڈی ایف میں نہیں آئیں گے',
+  },
   problems: {
     required: 'یہ خانہ بھریں۔',
     chooseOne: 'ایک چنیں۔',
@@ -648,5 +663,6 @@ export default {
     takeBackOverTotal: 'اس سے وصولی ٹوٹل سے زیادہ ہو جائے گی۔ پہلے ٹوٹل بڑھائیں۔',
     takeBackLaterFirst: 'پہلے بعد والی واپسی یا درستی کا اندراج کاٹیں۔',
     noPayments: 'اس مہینے کا کوئی لین دین نہیں',
+    bookNo: 'زیادہ سے زیادہ 12 حروف اور ہندسے لکھیں، جیسے 417 یا B-12۔',
   },
 };

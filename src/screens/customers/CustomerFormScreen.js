@@ -1,24 +1,26 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import AppText from '../../components/AppText';
+import Caution from '../../components/Caution';
 import DeleteButton from '../../components/DeleteButton';
 import FormLoader from '../../components/form/FormLoader';
 import FormPage from '../../components/form/FormPage';
 import PhotoField from '../../components/form/PhotoField';
 import TextField from '../../components/form/TextField';
-import { tones } from '../../constants/theme';
 import { useToast } from '../../context/ToastContext';
 import { useForm } from '../../hooks/useForm';
 import { useLookup } from '../../hooks/useLookup';
-import { compactPhone } from '../../rules/phones';
+import { isOddMobile, parsePhone } from '../../rules/phones';
+import { orNull } from '../../rules/problems';
+import { plainText } from '../../rules/text';
 import {
-  addCustomer,
+  addOrFindCustomer,
   deleteCustomer,
   editCustomer,
   getCustomer,
   getCustomerStake,
-  listSharingPhone,
+  getNamesSharing,
 } from '../../services/register/customers';
+import { showList } from '../../utils/show';
 
 async function getForEditing(sql, id) {
   const customer = await getCustomer(sql, id);
@@ -26,8 +28,15 @@ async function getForEditing(sql, id) {
 }
 
 /** A search that found nobody is the start of the new customer's name or number. */
-const fromSearch = (typed = '') =>
-  /^\+?\d+$/.test(compactPhone(typed)) ? { phone: typed } : { name: typed };
+function fromSearch(typed = '') {
+  const [, name, phone] = plainText(typed).match(/^(.*?) ?((?:[+(]?\d[\d ()/-]*)?)$/);
+  return { name, phone };
+}
+
+function Shared({ names, sentence }) {
+  const { t } = useTranslation();
+  return names?.length > 0 && <Caution>{t(sentence, { names: showList(t, names) })}</Caution>;
+}
 
 function CustomerForm({ title, customer, stake }) {
   const { t } = useTranslation();
@@ -39,19 +48,22 @@ function CustomerForm({ title, customer, stake }) {
     initial: {
       name: start.name ?? '',
       phone: start.phone ?? '',
+      bookNo: start.bookNo ?? '',
       notes: start.notes ?? '',
       photoUri: start.photoUri ?? null,
     },
-    save: (tx, values) =>
-      customer ? editCustomer(tx, customer.id, values) : addCustomer(tx, values),
+    save: (tx, values, answers) =>
+      customer ? editCustomer(tx, customer.id, values) : addOrFindCustomer(tx, values, answers),
     onSaved(id) {
       if (customer) navigation.goBack();
       else if (!forField) navigation.replace('Customer', { id });
       else navigation.popTo('OrderForm', { picked: { [forField]: id } }, { merge: true });
     },
   });
-  const sharing = useLookup(listSharingPhone, {
-    phone: form.values.phone,
+  const sharing = useLookup(getNamesSharing, {
+    // Half a number is nobody's, and is not looked up.
+    phone: orNull(() => parsePhone(form.values.phone)) ?? '',
+    bookNo: form.values.bookNo,
     exceptId: customer?.id,
   }).data;
 
@@ -66,13 +78,15 @@ function CustomerForm({ title, customer, stake }) {
     <FormPage title={title} form={form}>
       <TextField label={t('customer.name')} {...form.field('name')} />
       <TextField label={t('customer.phone')} kind="phone" {...form.field('phone')}>
-        {sharing?.length > 0 && (
-          <AppText aria-live="polite" variant="detail" color={tones.pending.ink}>
-            {t('customer.sharedPhone', {
-              names: sharing.map(({ name }) => name).join(t('common.listSeparator')),
-            })}
-          </AppText>
-        )}
+        {isOddMobile(form.values.phone) && <Caution>{t('customer.oddMobile')}</Caution>}
+        <Shared names={sharing?.phone} sentence="customer.sharedPhone" />
+      </TextField>
+      <TextField
+        label={t('customer.bookNo')}
+        placeholder={t('customer.bookNoHint')}
+        {...form.field('bookNo')}
+      >
+        <Shared names={sharing?.bookNo} sentence="customer.sharedBookNo" />
       </TextField>
       <TextField label={t('common.notes')} kind="notes" {...form.field('notes')} />
       <PhotoField form={form} label={t('photo.title')} />

@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CustomerRow from '../../components/CustomerRow';
 import Loaded from '../../components/Loaded';
+import MatchHeading from '../../components/MatchHeading';
 import NoMatch from '../../components/NoMatch';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
@@ -10,7 +11,7 @@ import SearchBox from '../../components/SearchBox';
 import { usePagedLookup } from '../../hooks/useLookup';
 import { useTopOnChange } from '../../hooks/useTopOnChange';
 import { isBlank } from '../../rules/text';
-import { listCustomers } from '../../services/register/customers';
+import { listCustomers } from '../../services/register/customerLists';
 
 export default function CustomersScreen({ navigation }) {
   const { t } = useTranslation();
@@ -18,11 +19,19 @@ export default function CustomersScreen({ navigation }) {
   const found = usePagedLookup(listCustomers, { searchText });
   const list = useTopOnChange(searchText);
   const open = useCallback((id) => navigation.navigate('Customer', { id }), [navigation]);
-  const renderItem = useCallback(({ item }) => <CustomerRow {...item} onPress={open} />, [open]);
+  const renderItem = useCallback(
+    ({ item }) => (
+      <>
+        {item.heading && <MatchHeading match={item.heading} />}
+        <CustomerRow {...item} onPress={open} />
+      </>
+    ),
+    [open],
+  );
   const add = {
     icon: 'add',
     label: t('customer.new'),
-    onPress: () => navigation.navigate('CustomerForm'),
+    onPress: () => navigation.navigate('CustomerForm', { typed: searchText }),
   };
   const empty = isBlank(searchText) ? (
     <Notice
@@ -31,7 +40,7 @@ export default function CustomersScreen({ navigation }) {
       action={{ ...add, label: t('dashboard.noCustomers.action') }}
     />
   ) : (
-    <NoMatch />
+    <NoMatch searchText={searchText} />
   );
   return (
     <Page title={t('customers.title')} action={add}>

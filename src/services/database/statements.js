@@ -47,6 +47,15 @@ export function statementsOn(handle) {
     run,
     // Read to its end, since a statement that stops half-way keeps the file locked.
     first: async (source, values) => (await all(source, values))[0] ?? null,
+    /** Like `all` for the named columns, which come as one JSON value: far quicker for a page of rows. */
+    async records(columns, source, values) {
+      const row = `json_object(${columns.map((column) => `'${column}', ${column}`)})`;
+      const [{ json }] = await all(
+        `SELECT json_group_array(${row}) AS json FROM (${source} LIMIT -1)`,
+        values,
+      );
+      return JSON.parse(json);
+    },
     /** For several statements without values, and for those that act as they are compiled. */
     exec: (source) => handle.execAsync(source),
     /** Resolves to the new row's rowid. */

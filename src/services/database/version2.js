@@ -179,6 +179,23 @@ CREATE TABLE measurementVersion (
 CREATE INDEX versionsBySet ON measurementVersion (setId);
 `;
 
+// The keys are filled in after the migration, by whatever rules the app has by then.
+const SEARCH = `
+ALTER TABLE customer ADD COLUMN bookNo TEXT;
+ALTER TABLE customer ADD COLUMN bookKey TEXT;
+ALTER TABLE customer ADD COLUMN searchWords TEXT NOT NULL DEFAULT '';
+ALTER TABLE customer ADD COLUMN searchNotes TEXT;
+CREATE INDEX customerByBook ON customer (bookKey) WHERE bookKey IS NOT NULL;
+CREATE INDEX customerByNotes ON customer (searchNotes) WHERE searchNotes IS NOT NULL;
+CREATE TABLE nameSound (
+  customerId TEXT NOT NULL REFERENCES customer ON DELETE CASCADE,
+  skeleton TEXT NOT NULL,
+  sound TEXT NOT NULL
+) STRICT;
+CREATE INDEX soundsBySkeleton ON nameSound (skeleton, sound, customerId);
+CREATE INDEX soundsByCustomer ON nameSound (customerId);
+`;
+
 async function orderDraft(sql, { picked, ...params }, old) {
   const { customerId, orderDate, deliveryDate, status, advancePaid, totalPrice, ...line } = old;
   // The old form's advance was all the money received.
@@ -245,6 +262,7 @@ export const version2 = [
   checkMoneyMoved,
   ACCOUNTS,
   MEASUREMENTS,
+  SEARCH,
   DRAFTS,
   convertDrafts,
 ];

@@ -67,7 +67,7 @@ function headingFor({ t, today }, { filter = 'all', from, to, searchText }) {
 
 export async function exportOrders(context, register, view) {
   const { rows } = await register.query((sql) =>
-    listOrders(sql, { ...view, size: MAX_PDF_ROWS + 1 }),
+    listOrders(sql, { ...view, isExact: true, size: MAX_PDF_ROWS + 1 }),
   );
   if (rows.length === 0) throw new Problem('nothingToExport');
   if (rows.length > MAX_PDF_ROWS)

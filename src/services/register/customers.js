@@ -1,17 +1,10 @@
 import { normalizePhone } from '../../rules/phones';
-import { Problem } from '../../rules/problems';
+import { answerTo, Problem } from '../../rules/problems';
 import { parseCustomer } from '../../rules/records';
-import { parseSearch, searchKey } from '../../rules/search';
-import { PAGE_SIZE, pageOf } from './paging';
+import { nameKey, searchColumns } from '../../rules/search';
 import { settleBeforeDelete } from './payments';
 import { releasePhotos } from './photos';
-
-/** Takes its parameters from `parseSearch`, and needs only the customerByName index. */
-export const customerMatches = (search) =>
-  search.phonePart === null
-    ? 'instr(searchName, $name)'
-    : `(instr(phoneNormalized, $phonePart) OR instr(searchName, $name)
-        ${search.phoneStart === search.phonePart ? '' : 'OR instr(phoneNormalized, $phoneStart) = 1'})`;
+import { storeSounds } from './searchKeys';
 
 export const getCustomer = (sql, id) => sql.first('SELECT * FROM customer WHERE id = $id', { id });
 
@@ -21,29 +14,20 @@ export async function requireCustomer(sql, id) {
   return customer;
 }
 
-export async function listCustomers(sql, { searchText = '', size = PAGE_SIZE }, after) {
-  const search = parseSearch(searchText);
-  const conditions = [
-    search && customerMatches(search),
-    after && '(searchName, phoneNormalized, rowid) > ($searchName, $phoneNormalized, $position)',
-  ].filter(Boolean);
-  const rows = await sql.all(
-    `SELECT rowid AS position, id, name, phone, photoUri, searchName, phoneNormalized,
-       (SELECT count(*) FROM orders WHERE customerId = customer.id AND status <> 'delivered') AS openOrders
-     FROM customer INDEXED BY customerByName
-     WHERE ${conditions.join(' AND ') || 'true'}
-     ORDER BY searchName, phoneNormalized, rowid LIMIT $size`,
-    { ...after, ...search, size },
-  );
-  return pageOf(rows, size);
+/** The names of others with the same `phone`, and with the same `bookNo`. Both only warn. */
+export async function getNamesSharing(sql, { phone, bookNo, exceptId = '' }) {
+  const names = async (column, key) =>
+    (
+      await sql.all(
+        `SELECT name FROM customer WHERE ${column} = $key AND id <> $exceptId LIMIT 5`,
+        { key, exceptId },
+      )
+    ).map(({ name }) => name);
+  return {
+    phone: await names('phoneNormalized', normalizePhone(phone)),
+    bookNo: await names('bookKey', nameKey(bookNo)),
+  };
 }
-
-/** Other customers on the same number: a warning, since families share a phone. */
-export const listSharingPhone = (sql, { phone, exceptId = '' }) =>
-  sql.all('SELECT name FROM customer WHERE phoneNormalized = $number AND id <> $exceptId LIMIT 5', {
-    number: normalizePhone(phone),
-    exceptId,
-  });
 
 /** The others on a customer's phone. */
 export const listFamily = (sql, id) =>
@@ -62,26 +46,35 @@ export const getCustomerStake = (sql, id) =>
     { id },
   );
 
-function columnsFrom(tx, typed) {
+function columnsFrom({ now }, typed) {
   const customer = parseCustomer(typed);
-  return {
-    ...customer,
-    searchName: searchKey(customer.name),
-    phoneNormalized: normalizePhone(customer.phone),
-    updatedAt: tx.now,
-  };
+  return { ...customer, ...searchColumns(customer), updatedAt: now };
 }
 
 export async function addCustomer(tx, typed) {
-  const id = tx.newId();
-  await tx.sql.insert('customer', { ...columnsFrom(tx, typed), id, createdAt: tx.now });
-  return id;
+  const customer = { ...columnsFrom(tx, typed), id: tx.newId(), createdAt: tx.now };
+  await tx.sql.insert('customer', customer);
+  await storeSounds(tx.sql, [customer]);
+  return customer.id;
+}
+
+/** The same name on the same number is offered as the customer that is there already. */
+export async function addOrFindCustomer(tx, typed, answers) {
+  const same = await tx.sql.first(
+    'SELECT id, name FROM customer WHERE searchName = $searchName AND phoneNormalized = $phoneNormalized LIMIT 1',
+    columnsFrom(tx, typed),
+  );
+  return same && answerTo(answers, 'sameCustomer', { name: same.name })
+    ? same.id
+    : addCustomer(tx, typed);
 }
 
 export async function editCustomer(tx, id, typed) {
   const columns = columnsFrom(tx, typed);
   const before = await requireCustomer(tx.sql, id);
   await tx.sql.update('customer', id, columns);
+  await tx.sql.run('DELETE FROM nameSound WHERE customerId = $id', { id });
+  await storeSounds(tx.sql, [{ id, name: columns.name }]);
   releasePhotos(tx, [before.photoUri]);
   return id;
 }

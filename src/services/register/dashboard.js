@@ -35,7 +35,7 @@ const jsonObject = (expressions) =>
 
 function sectionRows({ source, sorted }, name) {
   const row = jsonObject({ ...ROW_COLUMNS, section: `'${name}'` });
-  const picked = `SELECT rowid FROM ${source} ORDER BY ${sorted} LIMIT $${name}`;
+  const picked = `SELECT rowid AS position FROM ${source} ORDER BY ${sorted} LIMIT $${name}`;
   return `json((SELECT json_group_array(${row} ORDER BY ${sorted}) ${rowsOf(picked)}))`;
 }
 

@@ -8,7 +8,7 @@ export const ADVANCE = `(SELECT max(0, coalesce(sum(amount), 0)) FROM payment
 /** Whole orders, with their customer's name and their `advance`. */
 export async function findOrders(sql, condition, values) {
   const orders = await sql.all(
-    `SELECT orders.*, customer.name AS customerName, customer.phone AS customerPhone, ${ADVANCE} AS advance
+    `SELECT orders.*, customer.name AS customerName, customer.phone AS customerPhone, bookNo, ${ADVANCE} AS advance
      FROM orders CROSS JOIN customer ON customer.id = customerId WHERE ${condition}`,
     values,
   );

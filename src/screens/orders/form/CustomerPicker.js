@@ -6,10 +6,12 @@ import CustomerRow from '../../../components/CustomerRow';
 import TextField from '../../../components/form/TextField';
 import { layout } from '../../../components/layout';
 import Loaded from '../../../components/Loaded';
+import MatchHeading from '../../../components/MatchHeading';
 import QuietButton from '../../../components/QuietButton';
 import { palette, space } from '../../../constants/theme';
 import { useLookup, usePagedLookup } from '../../../hooks/useLookup';
-import { getCustomer, listCustomers } from '../../../services/register/customers';
+import { listCustomers } from '../../../services/register/customerLists';
+import { getCustomer } from '../../../services/register/customers';
 import { leftToRight } from '../../../utils/script';
 
 const SHOWN_AT_A_TIME = 4;
@@ -21,11 +23,13 @@ function ChosenCustomer({ value, onChange }) {
     <View style={[layout.listRow, styles.row, styles.chosen]}>
       <View style={layout.fill}>
         <Loaded lookup={lookup}>
-          {({ name, phone }) => (
+          {({ name, phone, bookNo }) => (
             <>
               <AppText variant="strong">{name}</AppText>
               <AppText variant="detail" color={palette.muted}>
-                {leftToRight(phone)}
+                {[bookNo && t('customer.numbered', { bookNo }), leftToRight(phone)]
+                  .filter(Boolean)
+                  .join(' · ')}
               </AppText>
             </>
           )}
@@ -54,7 +58,10 @@ function CustomerSearch({ problem, refusal, onChange, onNew }) {
       <Loaded lookup={found}>
         {(rows) =>
           rows.map((row) => (
-            <CustomerRow key={row.id} {...row} onPress={onChange} style={styles.row} />
+            <View key={row.id}>
+              {row.heading && <MatchHeading match={row.heading} />}
+              <CustomerRow {...row} onPress={onChange} style={styles.row} />
+            </View>
           ))
         }
       </Loaded>

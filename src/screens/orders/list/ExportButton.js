@@ -47,7 +47,7 @@ function RangePrompt({ problem, today, onExport, onClose }) {
 }
 
 /** Exports every order in `view`, and asks for a range of dates if they are too many for one PDF. */
-export default function ExportButton({ view, isEmpty }) {
+export default function ExportButton({ view, isEmpty, hasSoundAlikes }) {
   const { t } = useTranslation();
   const { register } = useRegister();
   const context = useDocumentContext();
@@ -63,9 +63,9 @@ export default function ExportButton({ view, isEmpty }) {
 
   return (
     <>
-      {isEmpty && (
+      {(isEmpty || hasSoundAlikes) && (
         <AppText variant="detail" color={palette.muted} centered>
-          {t('problems.nothingToExport')}
+          {t(hasSoundAlikes ? 'search.notExported' : 'problems.nothingToExport')}
         </AppText>
       )}
       <MainButton

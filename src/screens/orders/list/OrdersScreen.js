@@ -23,6 +23,8 @@ const FILTERS = ['all', 'pending', 'done'];
 // What is still in the shop is read from the oldest on, and history from the most recent back.
 const filtered = (filter) => ({ filter, latestFirst: filter === 'all' || filter === 'done' });
 
+const isSoundAlike = (row) => row.match === 'sound';
+
 export default function OrdersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { filter = 'all', day } = route.params ?? {};
@@ -33,7 +35,7 @@ export default function OrdersScreen({ navigation, route }) {
   const empty = isBlank(view.searchText) ? (
     <Notice icon="receipt-outline" title={t('orders.none')} />
   ) : (
-    <NoMatch />
+    <NoMatch searchText={view.searchText} />
   );
   return (
     <Page
@@ -43,7 +45,13 @@ export default function OrdersScreen({ navigation, route }) {
         label: t('order.new'),
         onPress: () => navigation.navigate('OrderForm'),
       }}
-      footer={<ExportButton view={view} isEmpty={orders.data?.length === 0} />}
+      footer={
+        <ExportButton
+          view={view}
+          isEmpty={orders.data?.every(isSoundAlike)}
+          hasSoundAlikes={orders.data?.some(isSoundAlike)}
+        />
+      }
     >
       <SearchBox
         hint={t('orders.searchHint')}
