@@ -4,6 +4,9 @@ const { version } = require('./package.json');
 const TEAL = '#0F766E';
 const APP_ID = 'app.tailorshopregister';
 
+// A store takes an update only if this has gone up: 2.1.3 is 20103.
+const buildNumber = version.split('.').reduce((number, part) => number * 100 + Number(part), 0);
+
 // expo-image-picker refuses to open the camera on Android 9 and older without this permission.
 const withStorageOnlyOnOldAndroid = (config) =>
   withAndroidManifest(config, (mod) => {
@@ -22,9 +25,10 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID },
+  ios: { bundleIdentifier: APP_ID, buildNumber: String(buildNumber) },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: TEAL },
     blockedPermissions: [
@@ -49,6 +53,17 @@ module.exports = {
     // Setting supportsRTL or forcesRTL here would overwrite the tailor's choice at every start.
     'expo-localization',
     'expo-mail-composer',
+    [
+      'expo-build-properties',
+      {
+        android: {
+          // Phones are Arm. The other two are for emulators, and would double the APK.
+          buildArchs: ['armeabi-v7a', 'arm64-v8a'],
+          enableMinifyInReleaseBuilds: true,
+          enableShrinkResourcesInReleaseBuilds: true,
+        },
+      },
+    ],
     withStorageOnlyOnOldAndroid,
   ],
 };

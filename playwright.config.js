@@ -16,6 +16,8 @@ module.exports = {
     ...PHONE,
     baseURL: `http://localhost:${PORT}`,
     launchOptions: launchOptions(),
+    // Only the tests of starting offline wait for the app's files to be stored.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

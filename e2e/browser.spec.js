@@ -1,10 +1,13 @@
+import fs from 'node:fs';
 import { browserUser } from '../scripts/drive/browserUser';
 import { stepsFor } from '../scripts/drive/steps';
 import { dumpRegister } from '../scripts/faults/audit';
 import { restoreFrom } from '../scripts/node/restoreFrom';
 import { openRegister } from '../src/services/upgrade';
+import { startShop } from '../test/journeys/shops';
 import { expect, test } from './fixtures';
 import { due, openShop, scrollBy, TODAY } from './shops';
+import { INBOX } from './site';
 
 test('a second tab says why it cannot open, and works once the first is closed', async ({
   user,
@@ -111,4 +114,55 @@ test('each page of a PDF is one A4 sheet, with the longest names in both scripts
   expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(await sheet.locator('section').count());
   expect(pdf).toMatch(/MediaBox \[0 0 59[45]\.?\d* 84[12]/);
   expect(pdf).toContain('NotoNastaliqUrdu');
+});
+
+test('a message that is redirected to an ordinary page is not called sent, and goes by itself later', async ({
+  user,
+  page,
+  baseURL,
+}) => {
+  await openShop(user, due(1, TODAY));
+  await page.route(
+    '**/support',
+    (route) =>
+      route.fulfill({
+        status: 301,
+        headers: { location: `${baseURL}/metadata.json`, 'cache-control': 'no-store' },
+      }),
+    { times: 1 },
+  );
+  await user.tap('Settings');
+  await user.tap('Contact us');
+  await user.type('Message', 'Redirected');
+  await Promise.all([page.waitForResponse('**/metadata.json'), user.tap('Send')]);
+  await user.seeButton('Send again');
+  await user.see('Queued');
+  await expect(async () => {
+    await page.clock.fastForward(31_000);
+    await expect(user.text('Sent')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  expect(
+    fs
+      .readdirSync(INBOX)
+      .some((name) => fs.readFileSync(`${INBOX}/${name}`, 'utf8').includes('Redirected')),
+  ).toBe(true);
+});
+
+test('rows draw thumbnails, and let go of their addresses', async ({ user, page }) => {
+  await page.addInitScript(() => {
+    window.addresses = new Set();
+    const { createObjectURL, revokeObjectURL } = URL;
+    URL.createObjectURL = (blob) => [...window.addresses.add(createObjectURL(blob))].at(-1);
+    URL.revokeObjectURL = (address) => window.addresses.delete(address) && revokeObjectURL(address);
+  });
+  await startShop(user);
+  await user.tap('New customer');
+  await stepsFor(user).fillCustomer('Sana');
+  await user.takePhoto();
+  await user.tap('Save');
+  await expect
+    .poll(() => page.getByRole('img', { name: 'Photo' }).evaluate((image) => image.naturalWidth))
+    .toBe(192);
+  await user.tap('Back');
+  await expect.poll(() => page.evaluate(() => window.addresses.size)).toBe(0);
 });

@@ -2,7 +2,7 @@
 const fs = require('node:fs');
 const http = require('node:http');
 const serveFiles = require('serve-handler');
-const { exportApp } = require('../scripts/export');
+const { exportWeb } = require('../scripts/export');
 const { answerSupport } = require('../support-server/server');
 
 const PORT = 8391;
@@ -24,6 +24,6 @@ module.exports = { BUILD, INBOX, PORT };
 
 if (require.main === module) {
   const env = { EXPO_PUBLIC_SUPPORT_URL: `http://localhost:${PORT}/support` };
-  if (process.argv[2] === 'build') exportApp('web', { out: BUILD, env });
+  if (process.argv[2] === 'build') exportWeb({ out: BUILD, env });
   else listen();
 }

@@ -1,5 +1,6 @@
 // Builds the app for the given platforms into dist/, with no network and no SDK.
 const { execFileSync } = require('node:child_process');
+const { makeInstallable } = require('./installable');
 
 function exportApp(platform, { project = '.', out = `dist/${platform}`, env } = {}) {
   const options = ['--platform', platform, '--output-dir', out];
@@ -12,6 +13,16 @@ function exportApp(platform, { project = '.', out = `dist/${platform}`, env } = 
   });
 }
 
-module.exports = { exportApp };
+async function exportWeb({ out = 'dist/web', env } = {}) {
+  exportApp('web', { out, env });
+  await makeInstallable(out);
+}
 
-if (require.main === module) process.argv.slice(2).forEach((platform) => exportApp(platform));
+module.exports = { exportApp, exportWeb };
+
+if (require.main === module) {
+  for (const platform of process.argv.slice(2)) {
+    if (platform === 'web') exportWeb();
+    else exportApp(platform);
+  }
+}

@@ -8,7 +8,8 @@ async function serve(folder, port = 0) {
     handler(request, response, { public: folder, etag: true }),
   );
   await once(server.listen(port, '127.0.0.1'), 'listening');
-  return { url: `http://localhost:${server.address().port}`, close: () => server.close() };
+  const close = () => server.close().closeAllConnections();
+  return { url: `http://localhost:${server.address().port}`, close };
 }
 
 module.exports = { serve };

@@ -1,6 +1,6 @@
 // Drives the web build with the same steps that test/phone/user.js gives the phone's code path.
 import { expect } from '@playwright/test';
-import { exactly } from './steps';
+import { DIRECTION_MARKS, exactly } from './steps';
 
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -48,7 +48,7 @@ export function browserUser(page) {
     seeLabel: (label) => expect(control('group', label)).toBeVisible(),
     seeTyped: (label, value) => expect(input(label)).toHaveValue(value),
     linkFrom: handedOver,
-    printed: handedOver,
+    printed: async (button) => (await handedOver(button)).replace(DIRECTION_MARKS, ''),
     sharedText: handedOver,
 
     async seeDirection(direction) {

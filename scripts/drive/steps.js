@@ -13,10 +13,12 @@ words.init({
 
 export const wordsIn = (language) => words.getFixedT(language);
 
+export const DIRECTION_MARKS = /[\u200E\u200F\u2066-\u2069]/g;
+
 /** Matches the whole of a text, with or without the marks that isolate its direction. */
 export function exactly(text) {
   if (text instanceof RegExp) return text;
-  const marks = '[\\u200E\\u200F\\u2066-\\u2069]*';
+  const marks = `${DIRECTION_MARKS.source}*`;
   return new RegExp(
     `^${marks}${[...text].map((sign) => sign.replace(/[$()*+.?[\\\]^{|}]/, '\\$&') + marks).join('')}$`,
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { palette } from '../constants/theme';
 import { directionProps } from '../services/device/direction';
 import { noteActivity } from '../utils/idle';
+import KeyboardRoom from './KeyboardRoom';
 import TapShield from './TapShield';
 
 export default function AppFrame({ children }) {
@@ -11,7 +12,7 @@ export default function AppFrame({ children }) {
   return (
     <View role="main" onTouchStart={noteActivity} {...directionProps(i18n.dir(), styles.frame)}>
       <StatusBar style="light" />
-      {children}
+      <KeyboardRoom>{children}</KeyboardRoom>
       <TapShield />
     </View>
   );

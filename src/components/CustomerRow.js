@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '../constants/theme';
-import { leftToRight } from '../utils/script';
 import AppText from './AppText';
 import { layout } from './layout';
 import Photo from './Photo';
@@ -31,7 +30,7 @@ function CustomerRow({ id, name, phone, bookNo, photoUri, openOrders, onPress, s
           </View>
           <View style={layout.ends}>
             <AppText variant="detail" color={palette.muted}>
-              {leftToRight(phone)}
+              {phone}
             </AppText>
             {openOrders > 0 && (
               <Pill tone="pending">{t('customers.openOrders', { count: openOrders })}</Pill>

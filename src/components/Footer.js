@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { corners, palette, space } from '../constants/theme';
+import { corners, lift, palette, space } from '../constants/theme';
 import { GUTTER } from './layout';
 
 export default function Footer({ children }) {
@@ -18,6 +18,8 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     borderTopLeftRadius: corners.card,
     borderTopRightRadius: corners.card,
+    borderTopWidth: lift.borderWidth,
+    borderColor: lift.borderColor,
     boxShadow: '0 -2px 10px rgba(28, 25, 23, 0.10)',
   },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, palette, space, TOUCH_TARGET } from '../constants/theme';
 import { isRightToLeft } from '../utils/script';
@@ -9,14 +9,14 @@ import Footer from './Footer';
 import IconTile from './IconTile';
 import { GUTTER, layout } from './layout';
 
-/** The teal band with Back, the body, and a footer that stays above the keyboard. */
+/** The teal band with Back, the body, and a footer. */
 export default function Page({ title, action, footer, isFirst, children }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const backIcon = isRightToLeft(i18n.language) ? 'arrow-forward' : 'arrow-back';
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <View style={styles.page}>
       <View style={[styles.band, { paddingTop: insets.top + space.sm }]}>
         <View style={styles.side}>
           {!isFirst && (
@@ -43,7 +43,7 @@ export default function Page({ title, action, footer, isFirst, children }) {
       </View>
       <View style={[layout.fill, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
       {footer && <Footer>{footer}</Footer>}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,15 +1,17 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
 import { corners, palette, space } from '../constants/theme';
 import AppText from './AppText';
+import { layout } from './layout';
 import MainButton from './MainButton';
 import ProblemText from './ProblemText';
 import QuietButton from './QuietButton';
 
 /**
- * A dialog, shown for as long as it is mounted. Without `onCancel` it cannot be closed.
- * One that holds a field stands at the top, clear of the keyboard.
+ * A dialog, shown for as long as it is mounted. Its buttons stay in sight while the rest scrolls.
+ * One that `hasField` stands at the top, so that it does not jump when the keyboard comes.
  */
 export default function Prompt({
   title,
@@ -22,14 +24,21 @@ export default function Prompt({
   children,
 }) {
   const { t } = useTranslation();
+
+  useEffect(() => {
+    if (!hasField) Keyboard.dismiss();
+  }, [hasField]);
+
   return (
     <Portal>
-      <Dialog
+      <Modal
         visible
         dismissable={false}
         dismissableBackButton
         onDismiss={onCancel}
-        style={[styles.dialog, hasField && styles.atTop]}
+        overlayAccessibilityLabel={t('common.backdrop')}
+        style={[styles.place, hasField && styles.atTop]}
+        contentContainerStyle={styles.dialog}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -38,36 +47,27 @@ export default function Prompt({
             </AppText>
             {text && <AppText color={palette.muted}>{text}</AppText>}
             {children}
+          </ScrollView>
+          <View style={styles.foot}>
             <ProblemText problem={failure} />
-            <View style={styles.actions}>
-              {onCancel && (
-                <QuietButton label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
-              )}
+            <View style={[layout.wrap, styles.actions]}>
+              <QuietButton label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
               {confirm && <MainButton {...confirm} style={styles.confirm} />}
             </View>
-          </ScrollView>
+          </View>
         </View>
-      </Dialog>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    backgroundColor: palette.card,
-    borderRadius: corners.band,
-    marginHorizontal: space.md,
-    maxHeight: '92%',
-  },
-  atTop: { marginTop: space.md, marginBottom: 'auto' },
-  body: { flexShrink: 1, marginTop: 0 },
-  content: { padding: 20, gap: 12 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    gap: space.sm,
-  },
+  place: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  atTop: { justifyContent: 'flex-start' },
+  dialog: { maxHeight: '100%', borderRadius: corners.band, backgroundColor: palette.card },
+  body: { flexShrink: 1 },
+  content: { padding: space.md, paddingBottom: space.xs, gap: space.ms },
+  foot: { padding: space.md, paddingTop: space.sm, gap: space.sm },
+  actions: { justifyContent: 'flex-end' },
   confirm: { minWidth: 110, maxWidth: '100%' },
 });

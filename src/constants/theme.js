@@ -9,6 +9,7 @@ export const palette = {
   card: '#FFFFFF',
   ink: '#111827',
   muted: '#57534E',
+  mutedUrdu: '#36322E',
   line: '#DEDAD4',
   outline: '#857F79',
   danger: '#B91C1C',
@@ -34,9 +35,16 @@ export const TOUCH_TARGET = 48;
 /** The darker edge that a raised button stands on. */
 export const KEY_EDGE = 4;
 
-export const lift = { boxShadow: '0 3px 8px rgba(28, 25, 23, 0.10)' };
+// Android before 9 draws no shadow, so there the border is a card's only edge.
+export const lift = {
+  boxShadow: '0 3px 8px rgba(28, 25, 23, 0.10)',
+  borderWidth: 1,
+  borderColor: '#EAE6E0',
+};
 
 export const faces = { regular: 'Montserrat-Medium', bold: 'Montserrat-Bold', urdu: 'Nastaliq' };
+
+export const SMALLEST_URDU = 15;
 
 export const typeScale = {
   huge: { size: 36, bold: true },

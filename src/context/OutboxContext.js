@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useContext, useEffect, useMemo } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
 import { whenConnected } from '../services/device/network';
-import { noteFailure } from '../services/errorLog';
 import { createOutbox } from '../services/support/outbox';
 import { supportUrl } from '../services/support/settings';
 import { SupportSender } from '../services/support/SupportSender';
@@ -15,17 +14,23 @@ export const useSendQueued = () => useContext(OutboxContext);
 export default function OutboxProvider({ children }) {
   const { register } = useRegister();
   const queryClient = useQueryClient();
-
-  const sendQueued = useMemo(() => {
-    const refresh = () => queryClient.invalidateQueries();
-    const send = createOutbox(register, new SupportSender(supportUrl()), refresh);
-    return () => send().catch((error) => noteFailure(error, 'saveFailed'));
-  }, [register, queryClient]);
+  const outbox = useRef(null);
 
   useEffect(() => {
-    sendQueued();
-    return whenConnected(sendQueued);
-  }, [sendQueued]);
+    const refresh = () => queryClient.invalidateQueries();
+    const { send, stop } = (outbox.current = createOutbox(
+      register,
+      new SupportSender(supportUrl()),
+      refresh,
+    ));
+    send();
+    const stopListening = whenConnected(send);
+    return () => {
+      stop();
+      stopListening();
+    };
+  }, [register, queryClient]);
 
+  const sendQueued = useCallback(() => outbox.current.send(), []);
   return <OutboxContext value={sendQueued}>{children}</OutboxContext>;
 }

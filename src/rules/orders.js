@@ -9,6 +9,8 @@ import { orNull, parseEach, parseFields, Problem } from './problems';
 import { parseChoice, parseName, parseNotes, plainText } from './text';
 
 export const MAX_QUANTITY = 99;
+export const FIRST_DAY = '2000-01-01';
+export const LAST_DAY = '2099-12-31';
 
 export const countBetween = (least, most) => (typed) => {
   const text = plainText(typed);
@@ -21,7 +23,13 @@ export const parseQuantity = countBetween(1, MAX_QUANTITY);
 
 function parseDay(typed) {
   if (typed === '') throw new Problem('chooseDay');
-  if (!/^20\d\d-\d\d-\d\d$/.test(typed) || !isValid(dateOf(typed))) throw new Problem('notDate');
+  if (
+    !/^\d{4}-\d\d-\d\d$/.test(typed) ||
+    typed < FIRST_DAY ||
+    typed > LAST_DAY ||
+    !isValid(dateOf(typed))
+  )
+    throw new Problem('notDate');
   return typed;
 }
 

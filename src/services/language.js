@@ -2,14 +2,21 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import en from '../constants/translations/en';
 import ur from '../constants/translations/ur';
-import { isolateIn, isRightToLeft } from '../utils/script';
+import { isolateIn, isRightToLeft, sentenceIn } from '../utils/script';
 import { applyDirection } from './device/direction';
 
 export const deviceLanguage = () => (getLocales()[0].languageCode === 'ur' ? 'ur' : 'en');
 
 export const i18n = createInstance();
 
+i18n.use({
+  type: 'postProcessor',
+  name: 'direction',
+  process: (text, key, { lng = i18n.language }) => sentenceIn(lng, text),
+});
+
 i18n.init({
+  postProcess: 'direction',
   lng: 'en',
   fallbackLng: false,
   initAsync: false,

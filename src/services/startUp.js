@@ -2,6 +2,7 @@ import { loadAsync } from 'expo-font';
 import { fontFiles } from '../constants/fontFiles';
 import { connectRegister } from './database/registerConnection';
 import { abandonPicks } from './device/camera';
+import { keepCodeOffline } from './device/offline';
 import { claimStorage, reloadApp, watchCrashes } from './device/system';
 import { loadErrorLog, noteFailure } from './errorLog';
 import { deviceLanguage, switchLanguage, switchWords } from './language';
@@ -28,6 +29,7 @@ export const restartApp = () => closeRegister().catch(console.warn).then(reloadA
 
 async function loadRegister(register, onProgress) {
   await claimStorage();
+  await keepCodeOffline().catch(console.warn);
   let isUpgrading = false;
   try {
     await upgradeRegister(register, {

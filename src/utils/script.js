@@ -1,19 +1,42 @@
 const URDU = '\\u0600-\\u06FF\\u0750-\\u077F\\uFB50-\\uFDFF\\uFE70-\\uFEFC';
 const URDU_LETTER = new RegExp(`[${URDU}]`);
-const LATIN_RUN = /( ?[!-~\u00A1-\u024F][ -~\u00A1-\u024F\u2066-\u2069]*)/;
+const LATIN_RUN =
+  /([ \u2066]*[!-~\u00A1-\u024F\u2150-\u215F][ -~\u00A1-\u024F\u2150-\u215F\u2066-\u2069]*)/;
 
 export const hasUrdu = (text) => URDU_LETTER.test(text);
+
+const hasLatin = (text) => /[a-z]/i.test(text);
 
 export const isRightToLeft = (language) => language === 'ur';
 
 /** Splits text so that the odd pieces are Latin letters, digits and signs. */
 export const splitLatinRuns = (text) => text.split(LATIN_RUN);
 
-/** Keeps a phone number's groups in order inside right-to-left text. */
-export const leftToRight = (text) => `\u2066${text}\u2069`;
+const WORD =
+  '(?:\\(\\d+\\)|[\\dA-Za-z\\u00BC-\\u00BE\\u2150-\\u215F\\u0660-\\u0669\\u06F0-\\u06F9]+)';
+const LEFT_TO_RIGHT_RUN = new RegExp(
+  `[#+]?${WORD}(?:(?: ?[/\\u2010-\\u2013-] ?|[.:,]| +)${WORD})*`,
+  'g',
+);
+const READS_THE_SAME = /^(?:[\d.,:]+|[a-z]+)$/i;
+
+/**
+ * Right-to-left text would show 0321 7654321 as 7654321 0321, 12-B as B-12 and 9 1/4 as 1/4 9.
+ * Everything that is shown, printed or sent passes through here, which isolates each such run.
+ */
+export function inReadingOrder(text) {
+  if (hasLatin(text) && !hasUrdu(text)) return text;
+  return text.replace(LEFT_TO_RIGHT_RUN, (run) =>
+    READS_THE_SAME.test(run) ? run : `\u2066${run}\u2069`,
+  );
+}
+
+const isForeignTo = (language, text) => (isRightToLeft(language) ? hasLatin(text) : hasUrdu(text));
 
 /** Stops a value in the other script from reordering the sentence around it. */
-export function isolateIn(language, text) {
-  const isForeign = isRightToLeft(language) ? /[a-z#]/i.test(text) : hasUrdu(text);
-  return isForeign ? `\u2068${text}\u2069` : text;
-}
+export const isolateIn = (language, text) =>
+  isForeignTo(language, text) ? `\u2068${text}\u2069` : text;
+
+/** A sentence takes the app's direction, and not that of a name that happens to come first. */
+export const sentenceIn = (language, text) =>
+  isForeignTo(language, text) ? (isRightToLeft(language) ? '\u200F' : '\u200E') + text : text;

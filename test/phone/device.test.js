@@ -3,13 +3,19 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { impactAsync } from 'expo-haptics';
 import * as ImagePicker from 'expo-image-picker';
+import { useKeepAwake } from 'expo-keep-awake';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as MailComposer from 'expo-mail-composer';
-import { I18nManager, Linking } from 'react-native';
+import { printToFileAsync } from 'expo-print';
+import fs from 'node:fs';
+import { BackHandler, I18nManager, Linking } from 'react-native';
 import { stepsFor } from '../../scripts/drive/steps';
 import { sqliteProbe } from '../../scripts/node/expoSqlite';
+import { phoneStorage } from '../../scripts/node/phoneStorage';
 import { deleteFile, listFiles } from '../../src/services/device/files';
 import { SupportSender } from '../../src/services/support/SupportSender';
+import { dayOf } from '../../src/utils/days';
+import { showLongDay } from '../../src/utils/show';
 import * as show from '../../src/utils/show';
 import { shopWithCustomer, shopWithOrder } from '../journeys/shops';
 import { failStatements } from '../support/fullDisk';
@@ -49,6 +55,95 @@ test('a change of time zone restarts the app, since Hermes would not notice it',
   await until('a restart', () => reloadAppAsync.mock.calls);
   await user.see('Madina Tailors');
   expect(reloadAppAsync).toHaveBeenCalledTimes(1);
+});
+
+test("waking after midnight makes today's order late at once", async () => {
+  await shopWithOrder(user);
+  await user.see('0 of 1 done');
+  const tomorrow = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 86_400_000);
+  act(() => setAppState('active'));
+  await user.see(showLongDay(steps.t, dayOf(Date.now())));
+  await user.see('1 day late');
+  tomorrow.mockRestore();
+});
+
+test('the cutting slip keeps the screen awake, and nothing else does', async () => {
+  await shopWithOrder(user);
+  await user.open('Ali Raza');
+  expect(useKeepAwake).not.toHaveBeenCalled();
+  await user.tap('Cutting slip');
+  await user.see('No measurements');
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+describe('a PDF', () => {
+  beforeEach(async () => {
+    await shopWithOrder(user);
+    await user.open('Ali Raza');
+  });
+
+  test('is still made after Android has cleared the cache', async () => {
+    await user.printed('Receipt');
+    for (const name of fs.readdirSync(phoneStorage.path('cache')))
+      fs.rmSync(phoneStorage.path('cache', name));
+    expect(await user.printed('Receipt')).toContain('Rs 2,000');
+  });
+
+  test('whose print is lost is tried once more, and blocks no later one', async () => {
+    const { setTimeout: wait } = global;
+    const hurried = jest
+      .spyOn(global, 'setTimeout')
+      .mockImplementation((task, ms, ...rest) => wait(task, ms === 45_000 ? 50 : ms, ...rest));
+    for (let lost = 0; lost < 3; lost += 1)
+      printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
+    await user.tap('Receipt');
+    await user.see('The PDF could not be made.');
+    expect(await user.printed('Receipt')).toContain('Rs 2,000');
+    expect(printToFileAsync).toHaveBeenCalledTimes(4);
+    hurried.mockRestore();
+  });
+});
+
+describe('hardware Back', () => {
+  let listeners;
+  beforeEach(() => {
+    listeners = [];
+    jest.spyOn(BackHandler, 'addEventListener').mockImplementation((event, listener) => {
+      listeners.unshift(listener);
+      return { remove: () => listeners.splice(listeners.indexOf(listener), 1) };
+    });
+  });
+  afterEach(() => BackHandler.addEventListener.mockRestore());
+
+  /** Resolves to whether the app took the press. The newest listener is asked first. */
+  async function pressBack() {
+    await pause(50);
+    let isTaken;
+    act(() => void (isTaken = [...listeners].some((listener) => listener())));
+    return isTaken;
+  }
+
+  test('closes a dialog, then asks about a form, then goes back, and last leaves the app', async () => {
+    await shopWithOrder(user);
+    await user.open('Ali Raza');
+    await user.tap('Receive payment');
+    await user.see('How much did you receive?');
+    await pressBack();
+    await user.notSee('How much did you receive?');
+    await user.tap('Edit');
+    await user.type('Total price', '9');
+    await pressBack();
+    await user.see('Discard changes?');
+    await pressBack();
+    await user.notSee('Discard changes?');
+    await user.seeTyped('Total price', '9');
+    await pressBack();
+    await user.tap('Discard');
+    await user.see('Placed');
+    await pressBack();
+    await steps.seeCounts(1, 1, 0);
+    expect(await pressBack()).toBe(false);
+  });
 });
 
 describe('photos', () => {
@@ -255,9 +350,10 @@ describe('Contact us', () => {
     sender.mode = 'refuse';
     await reconnect();
 
-    await user.tap('Open mail app');
-    await user.see(/no mail address/);
+    await user.see('Failed');
+    await user.notSee('Open mail app');
     process.env.EXPO_PUBLIC_SUPPORT_EMAIL = 'help@example.test';
+    await user.type('Message', 'Again');
     await user.tap('Open mail app');
     await user.see(/no mail app/);
     MailComposer.isAvailableAsync.mockResolvedValueOnce(true);
@@ -266,5 +362,8 @@ describe('Contact us', () => {
       expect.objectContaining({ recipients: ['help@example.test'], body: 'Salaam' }),
     );
     await user.see('Failed');
+    sender.mode = 'succeed';
+    await user.tap('Send again');
+    await user.see('Sent');
   });
 });

@@ -1,8 +1,12 @@
 // Stand-ins for the phone's own modules. Everything else, SQLite included, is real.
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+// The real contexts, under a provider that knows its insets without a native view.
+jest.mock('react-native-safe-area-context', () => {
+  const real = jest.requireActual('react-native-safe-area-context');
+  const { SafeAreaProvider } = require('react-native-safe-area-context/jest/mock').default;
+  const frame = { x: 0, y: 0, width: 360, height: 640 };
+  const initialWindowMetrics = { frame, insets: { top: 24, bottom: 48, left: 0, right: 0 } };
+  return { ...real, SafeAreaProvider, initialWindowMetrics };
+});
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -32,7 +36,9 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   ImpactFeedbackStyle: {},
 }));
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: jest.fn(), clearDiskCache: async () => true },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

@@ -1,6 +1,7 @@
 // Finds what the app shows. Testing Library's own waiting queries print the whole screen on every
 // miss, which made most of the tests' time.
 import { act, screen } from '@testing-library/react-native';
+import { DIRECTION_MARKS } from '../../scripts/drive/steps';
 
 const PATIENCE_MS = 15_000;
 
@@ -29,11 +30,7 @@ export const textOf = (node) =>
 
 export const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
 
-const tidy = (text) =>
-  text
-    .replace(/[\u200E\u200F\u2066-\u2069]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+const tidy = (text) => text.replace(DIRECTION_MARKS, '').replace(/\s+/g, ' ').trim();
 
 export const isWorded = (text, words) =>
   text !== undefined &&

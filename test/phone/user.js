@@ -8,6 +8,7 @@ import fs from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { Dimensions, I18nManager, Linking, Platform, Share, StyleSheet, View } from 'react-native';
 import App from '../../App';
+import { DIRECTION_MARKS } from '../../scripts/drive/steps';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
 import { closeRegister } from '../../src/services/startUp';
 import { cacheFile, contentsOf, factsOf, resetDevice, settleDirection } from './device';
@@ -162,6 +163,7 @@ export const user = {
     expect(uri).toMatch(/\/[a-z-]+-[\d-]+\.pdf$/);
     return contentsOf(uri)
       .replace(/<[^>]*>/g, ' ')
+      .replace(DIRECTION_MARKS, '')
       .replace(/&#(\d+);/g, (entity, code) => String.fromCharCode(code));
   },
 };

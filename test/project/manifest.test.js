@@ -16,7 +16,7 @@ const libraryPermissions = () =>
     .filter(fs.existsSync)
     .flatMap((file) => permissionsIn(fs.readFileSync(file, 'utf8')));
 
-test('the Android manifest has no cloud backup and only the permissions in use', () => {
+test('the Android project is light, small and versioned, with no cloud backup and only the permissions in use', () => {
   const project = phoneStorage.path('cache');
   for (const name of ['package.json', 'app.config.js', 'assets'])
     fs.cpSync(name, path.join(project, name), { recursive: true });
@@ -56,4 +56,17 @@ test('the Android manifest has no cloud backup and only the permissions in use',
   );
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:supportsRtl="true"');
+
+  const generated = (file) => fs.readFileSync(path.join(project, 'android', file), 'utf8');
+  const [major, minor, patch] = require('../../package.json').version.split('.').map(Number);
+  expect(generated('app/build.gradle')).toContain(
+    `versionCode ${major * 10_000 + minor * 100 + patch}`,
+  );
+  expect(generated('gradle.properties')).toMatch(
+    /^reactNativeArchitectures=armeabi-v7a,arm64-v8a$/m,
+  );
+  expect(generated('gradle.properties')).toContain('android.enableMinifyInReleaseBuilds=true');
+  expect(generated('app/src/main/res/values/strings.xml')).toMatch(
+    /expo_system_ui_user_interface_style.*>light</,
+  );
 });

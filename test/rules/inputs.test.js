@@ -11,6 +11,7 @@ import { parseSlip } from '../../src/rules/orders';
 import { isOddMobile, normalizePhone, parsePhone } from '../../src/rules/phones';
 import { parseCustomer } from '../../src/rules/records';
 import { parseName, parseNotes } from '../../src/rules/text';
+import { inReadingOrder } from '../../src/utils/script';
 import { showMeasurement } from '../../src/utils/showMeasurements';
 import { orderForm, TODAY } from '../support/shop';
 
@@ -223,14 +224,27 @@ describe('text', () => {
     expect(() => parseNotes('a'.repeat(2001))).toThrow('tooLong');
   });
 
+  test.each([
+    ['بھائی کا نمبر 0321 7654321', 'بھائی کا نمبر [0321 7654321]'],
+    ['دکان 12-B', 'دکان [12-B]'],
+    ['کف 9 1/4، گلا 15¼', 'کف [9 1/4]، گلا [15¼]'],
+    ['فون (042) 35761234 یا +92 300 1234567', 'فون [(042) 35761234] یا [+92 300 1234567]'],
+    ['نمبر ۰۳۲۱ ۷۶۵۴۳۲۱', 'نمبر [۰۳۲۱ ۷۶۵۴۳۲۱]'],
+    ['آرڈر #1 (2 × کرتا) 3,000 روپے', 'آرڈر [#1] (2 × کرتا) 3,000 روپے'],
+    ['0321 7654321', '[0321 7654321]'],
+    ['Shop 12-B', 'Shop 12-B'],
+  ])('%s is kept in order as %s', (text, isolated) =>
+    expect(inReadingOrder(text)).toBe(isolated.replace(/\[/g, '\u2066').replace(/]/g, '\u2069')),
+  );
+
   test('a message stays one parameter of its link', () => {
     const text = '<b>Ali</b> & "Sons" #12 ?text=1 علی';
     expect([...new URL(whatsAppLink('0300-1234567', text)).searchParams]).toEqual([
       ['phone', '923001234567'],
-      ['text', text],
+      ['text', inReadingOrder(text)],
     ]);
     expect([...new URL(smsLink('0300-1234567', text, 'android')).searchParams]).toEqual([
-      ['body', text],
+      ['body', inReadingOrder(text)],
     ]);
   });
 });

@@ -32,6 +32,24 @@ afterEach(() => {
 });
 
 describe('the queue', () => {
+  let outbox;
+  const outboxOf = (shop, sender, onChange = () => {}, retryMs) =>
+    (outbox = createOutbox(shop.register, sender, onChange, retryMs));
+  afterEach(() => outbox.stop());
+
+  test('is tried again by itself after a 5xx', async () => {
+    const shop = await openShop();
+    const answers = [503, 500, 204];
+    const url = await listen(
+      http.createServer((request, response) => response.writeHead(answers.shift()).end()),
+    );
+    await shop.write(queueSupportMessage, { body: 'Hello' });
+    await new Promise((resolve) => outboxOf(shop, new SupportSender(url), resolve, 5).send());
+    expect([answers, await shop.query(listSupportMessages)]).toMatchObject([
+      [],
+      [{ status: 'sent' }],
+    ]);
+  });
   test.each([
     ['succeed', 'sent'],
     ['refuse', 'failed'],
@@ -40,14 +58,14 @@ describe('the queue', () => {
   ])('a sender in mode %s leaves a message %s', async (mode, status) => {
     const shop = await openShop();
     await shop.write(queueSupportMessage, { body: 'Hello' });
-    await createOutbox(shop.register, new StandInSender(mode), () => {})();
+    await outboxOf(shop, new StandInSender(mode)).send();
     expect(await shop.query(listSupportMessages)).toMatchObject([{ status }]);
   });
 
   test('is sent in order and once, however many retries overlap', async () => {
     const shop = await openShop();
     const sender = new StandInSender('unreachable');
-    const send = createOutbox(shop.register, sender, () => {});
+    const { send } = outboxOf(shop, sender);
     for (const body of ['one', 'two', 'three'])
       await shop.write(queueSupportMessage, { body }).then(send);
     sender.mode = 'succeed';
@@ -61,9 +79,12 @@ describe('the real sender', () => {
     [200, 'sent'],
     [422, 'failed'],
     [503, 'queued'],
+    [301, 'queued'],
   ])('reads a %d as %s', async (code, status) => {
     const url = await listen(
-      http.createServer((request, response) => response.writeHead(code).end()),
+      http.createServer((request, response) =>
+        response.writeHead(request.url === '/page' ? 200 : code, { location: '/page' }).end(),
+      ),
     );
     expect(await new SupportSender(url).send(MESSAGE)).toBe(status);
   });

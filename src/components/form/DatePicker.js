@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { palette } from '../../constants/theme';
+import { FIRST_DAY, LAST_DAY } from '../../rules/orders';
 import { dateOf, dayOf } from '../../utils/days';
 import Touch from '../Touch';
 
@@ -11,6 +12,8 @@ export default function DatePicker({ label, shown, value, onChange, children }) 
   const picker = {
     mode: 'date',
     value: value ? dateOf(value) : new Date(),
+    minimumDate: dateOf(FIRST_DAY),
+    maximumDate: dateOf(LAST_DAY),
     onValueChange(event, date) {
       setOpen(false);
       onChange(dayOf(date));

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { FIRST_DAY, LAST_DAY } from '../../rules/orders';
 
 /** The browser's date input lies unseen over `children`, which show the date in the app's language. */
 export default function DatePicker({ label, value, onChange, children }) {
@@ -8,8 +9,8 @@ export default function DatePicker({ label, value, onChange, children }) {
       <input
         type="date"
         aria-label={label}
-        min="2000-01-01"
-        max="2099-12-31"
+        min={FIRST_DAY}
+        max={LAST_DAY}
         value={value}
         onChange={(event) => onChange(event.target.value)}
         onClick={(event) => event.target.showPicker()}

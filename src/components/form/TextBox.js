@@ -38,7 +38,7 @@ export default function TextBox({ label, kind = 'name', value, onChange, ...prop
         ]}
         contentStyle={[
           isUrdu ? styles.urdu : styles.latin,
-          kind === 'notes' && (isUrdu ? styles.urduLines : styles.latinLines),
+          kind === 'notes' ? (isUrdu ? styles.urduLines : styles.latinLines) : styles.oneLine,
         ]}
         {...KINDS[kind]}
         {...props}
@@ -53,6 +53,8 @@ const styles = StyleSheet.create({
   lines: { minHeight: 84 },
   latin: { fontFamily: faces.regular, letterSpacing: 0 },
   urdu: { fontFamily: faces.urdu, letterSpacing: 0 },
+  // On iOS, Paper's padding would leave Urdu 16 points.
+  oneLine: { paddingTop: 0, paddingBottom: 0 },
   latinLines: { paddingTop: 14, paddingBottom: 14 },
   urduLines: { lineHeight: 40, paddingTop: 6, paddingBottom: 6 },
 });

@@ -19,6 +19,7 @@ export default {
     listSeparator: ', ',
     more: 'More',
     copied: 'Copied. Paste it where you want to send it.',
+    backdrop: 'Outside the dialog',
   },
   form: {
     discardTitle: 'Discard changes?',
@@ -497,6 +498,7 @@ export default {
     sent: 'Sent',
     failed: 'Failed',
     openMail: 'Open mail app',
+    sendAgain: 'Send again',
   },
   questions: {
     refund: {
@@ -652,7 +654,6 @@ export default {
     upgradeFailed: 'The register could not be updated, and is as it was.',
     folderLost:
       'The backup could not be written to that folder. Put the card back, or pick the folder again.',
-    noMailAddress: 'This copy of the app has no mail address to write to.',
     count: 'Use a whole number from {{least}} to {{most}}.',
     chooseDay: 'Choose a day.',
     discountOverTotal: 'That is more than the total.',

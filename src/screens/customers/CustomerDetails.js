@@ -17,7 +17,6 @@ import { useOpenLink } from '../../hooks/useOpenLink';
 import { callLink } from '../../rules/links';
 import { balanceOf } from '../../rules/money';
 import { sumOf } from '../../utils/collections';
-import { leftToRight } from '../../utils/script';
 import { showGarment, showRupees } from '../../utils/show';
 
 function Owed({ customer }) {
@@ -112,7 +111,7 @@ export default function CustomerDetails({ customer, hasOrders }) {
         <QuietButton
           tinted
           icon="call-outline"
-          label={leftToRight(customer.phone)}
+          label={customer.phone}
           name={`${t('customer.call')}: ${customer.phone}`}
           onPress={() => openLink(callLink(customer.phone))}
         />

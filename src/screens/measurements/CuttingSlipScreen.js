@@ -17,6 +17,7 @@ import { shareText } from '../../services/device/share';
 import { cuttingFacts, cuttingText } from '../../services/documents/cuttingSlip';
 import { exportCuttingSlip } from '../../services/documents/exportPdf';
 import { getOrder } from '../../services/register/orderRecord';
+import { inReadingOrder } from '../../utils/script';
 
 function Slip({ order }) {
   const context = useDocumentContext();
@@ -58,7 +59,8 @@ export default function CuttingSlipScreen({ route }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   async function sendAsText() {
-    if (await shareText(cuttingText(context, order))) showToast({ text: t('common.copied') });
+    if (await shareText(inReadingOrder(cuttingText(context, order))))
+      showToast({ text: t('common.copied') });
   }
 
   return (

@@ -12,6 +12,8 @@ export async function storeShrunk(uri, side, place) {
   const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.75 });
   for (const shared of [image, context, loaded]) shared.release();
   await adoptFile(saved.uri, ...place);
+  // Loading leaves a copy there, which would outlive the photo's record.
+  await Image.clearDiskCache();
 }
 
 function pickerFiles() {

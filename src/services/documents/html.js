@@ -1,3 +1,5 @@
+import { inReadingOrder } from '../../utils/script';
+
 class Markup {
   constructor(source) {
     this.source = source;
@@ -7,7 +9,10 @@ class Markup {
 function sourceOf(value) {
   if (value instanceof Markup) return value.source;
   if (Array.isArray(value)) return value.map(sourceOf).join('');
-  return String(value ?? '').replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
+  return inReadingOrder(String(value ?? '')).replace(
+    /[&<>"']/g,
+    (sign) => `&#${sign.charCodeAt(0)};`,
+  );
 }
 
 /** A template tag that treats every value as text, except what another `html` template made. */

@@ -13,8 +13,14 @@ export class SupportSender {
     if (!this.url) return 'queued';
     try {
       const message = { id, body, replyPhone, createdAt: new Date(createdAt).toISOString() };
-      await axios.post(this.url, message, { timeout: this.timeout });
-      return 'sent';
+      const { request } = await axios.post(this.url, message, {
+        timeout: this.timeout,
+        maxRedirects: 0,
+      });
+      // Phones and browsers follow a redirect whatever they are told, and drop the message on the way.
+      return new URL(request.responseURL || this.url).href === new URL(this.url).href
+        ? 'sent'
+        : 'queued';
     } catch ({ response }) {
       return response?.status >= 400 && response.status < 500 ? 'failed' : 'queued';
     }

@@ -15,7 +15,6 @@ import { useOpenLink } from '../../../hooks/useOpenLink';
 import { callLink } from '../../../rules/links';
 import { balanceOf } from '../../../rules/money';
 import { exportReceipt } from '../../../services/documents/exportPdf';
-import { leftToRight } from '../../../utils/script';
 import { showDay, showItems } from '../../../utils/show';
 import LinkedOrders from './LinkedOrders';
 import MoneyStrip from './MoneyStrip';
@@ -38,7 +37,7 @@ export default function OrderSummary({ order, onAsk }) {
         >
           <AppText variant="heading">{order.customerName}</AppText>
           <AppText variant="detail" color={palette.muted}>
-            {leftToRight(order.customerPhone)}
+            {order.customerPhone}
           </AppText>
         </Touch>
         <IconTile

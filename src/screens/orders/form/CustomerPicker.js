@@ -12,7 +12,6 @@ import { palette, space } from '../../../constants/theme';
 import { useLookup, usePagedLookup } from '../../../hooks/useLookup';
 import { listCustomers } from '../../../services/register/customerLists';
 import { getCustomer } from '../../../services/register/customers';
-import { leftToRight } from '../../../utils/script';
 
 const SHOWN_AT_A_TIME = 4;
 
@@ -27,9 +26,7 @@ function ChosenCustomer({ value, onChange }) {
             <>
               <AppText variant="strong">{name}</AppText>
               <AppText variant="detail" color={palette.muted}>
-                {[bookNo && t('customer.numbered', { bookNo }), leftToRight(phone)]
-                  .filter(Boolean)
-                  .join(' · ')}
+                {[bookNo && t('customer.numbered', { bookNo }), phone].filter(Boolean).join(' · ')}
               </AppText>
             </>
           )}

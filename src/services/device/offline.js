@@ -1,0 +1,2 @@
+/** An installed app has its own code with it. */
+export async function keepCodeOffline() {}
