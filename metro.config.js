@@ -2,8 +2,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The cache would otherwise keep the EXPO_PUBLIC_ settings of an earlier build.
-config.cacheVersion = `${process.env.EXPO_PUBLIC_SUPPORT_URL} ${process.env.EXPO_PUBLIC_SUPPORT_EMAIL}`;
+// These are written into the code, and the cache would otherwise keep those of an earlier build.
+config.cacheVersion = JSON.stringify([
+  require('./app.config'),
+  process.env.EXPO_PUBLIC_SUPPORT_URL,
+  process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+]);
 
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');

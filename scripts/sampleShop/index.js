@@ -16,17 +16,12 @@ const { seededRandom } = require('./random');
 
 const SHOP_NAMES = { en: 'Sample Tailors (made up)', ur: 'نمونہ ٹیلرز (فرضی)' };
 
-/** One small picture stands for every photo. A comment makes each file different, and `bytes` long. */
-async function storeSwatch(random, bytes) {
+/** One JPEG stands for every photo. A comment with its name makes each file different. */
+async function storePhoto(random, jpeg) {
   const name = `${random.uuid()}.jpg`;
-  const swatch = fs.readFileSync(path.join(__dirname, 'swatch.jpg'));
-  const comment = Buffer.concat([Buffer.from([0xff, 0xfe, 0x27, 0x0e]), Buffer.alloc(9996, name)]);
-  const comments = Array(Math.ceil(bytes / comment.length)).fill(comment);
-  await writeFile(
-    PHOTO_FOLDER,
-    name,
-    Buffer.concat([swatch.subarray(0, 2), ...comments, swatch.subarray(2)]),
-  );
+  const comment = [Buffer.from([0xff, 0xfe, 0, name.length + 2]), Buffer.from(name)];
+  const bytes = Buffer.concat([jpeg.subarray(0, 2), ...comment, jpeg.subarray(2)]);
+  await writeFile(PHOTO_FOLDER, name, bytes);
   return name;
 }
 
@@ -38,7 +33,7 @@ async function fillShop(register, random, options) {
     language = 'en',
     urduPercent = 35,
     photos = 0,
-    photoBytes = 1,
+    jpeg = fs.readFileSync(path.join(__dirname, 'swatch.jpg')),
     now = Date.now(),
   } = options;
   const pending = options.pending ?? Math.min(300, Math.floor(orders / 10));
@@ -48,7 +43,7 @@ async function fillShop(register, random, options) {
     await saveShop(opening, { name: SHOP_NAMES[language], language, defaultUnit: 'in' });
     const people = [];
     while (people.length < customers) {
-      const photoUri = people.length < photos ? await storeSwatch(random, photoBytes) : null;
+      const photoUri = people.length < photos ? await storePhoto(random, jpeg) : null;
       const id = await addCustomer(opening, { ...madeUpCustomer(random, urduPercent), photoUri });
       const garment = random.pick(GARMENT_PRESETS);
       for (let times = random.pick([1, 1, 1, 2]); times > 0; times -= 1)
