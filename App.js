@@ -1,18 +1,19 @@
-import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import AppFrame from './src/components/AppFrame';
 import CrashBoundary from './src/components/CrashBoundary';
+import { onFirstUse } from './src/components/onFirstUse';
 import PaperTheme from './src/components/PaperTheme';
-import StartFailure from './src/components/StartFailure';
 import ToastBar from './src/components/ToastBar';
-import Upgrading from './src/components/Upgrading';
 import OutboxProvider from './src/context/OutboxContext';
 import RegisterProvider from './src/context/RegisterContext';
 import ToastProvider from './src/context/ToastContext';
 import TodayProvider from './src/context/TodayContext';
 import UpkeepProvider from './src/context/UpkeepContext';
+import WordsProvider from './src/context/WordsContext';
 import ShopStack from './src/navigation/ShopStack';
-import { i18n } from './src/services/language';
+
+const StartFailure = onFirstUse(() => require('./src/components/StartFailure').default);
+const Upgrading = onFirstUse(() => require('./src/components/Upgrading').default);
 
 function Shop() {
   return (
@@ -32,7 +33,7 @@ function Shop() {
 export default function App() {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <I18nextProvider i18n={i18n}>
+      <WordsProvider>
         <AppFrame>
           <PaperTheme>
             <ToastProvider>
@@ -42,7 +43,7 @@ export default function App() {
             </ToastProvider>
           </PaperTheme>
         </AppFrame>
-      </I18nextProvider>
+      </WordsProvider>
     </SafeAreaProvider>
   );
 }

@@ -25,6 +25,14 @@ const LARGE_ENTRY_POINTS = ['date-fns', '@expo/vector-icons'].map((name) => ({
   message: 'Import the one function or icon set, to keep the bundle small.',
 }));
 
+// A forgotten import of one of these would otherwise pass as the browser's own.
+const NAMESAKES = ['Image', 'Keyboard', 'StyleSheet', 'Text'];
+
+const OFF_THE_SCALE = {
+  selector: 'Property[key.name=/^(padding|margin|gap|rowGap|columnGap)/] > Literal[value>0]',
+  message: "Use a step of the theme's spacing scale.",
+};
+
 module.exports = [
   { ignores: ['dist/', 'test-results/', 'android/', 'ios/', '.expo/'] },
   ...expo,
@@ -35,7 +43,7 @@ module.exports = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { paths: LARGE_ENTRY_POINTS }],
-      'no-restricted-globals': ['error', { name: 'crypto', message }],
+      'no-restricted-globals': ['error', { name: 'crypto', message }, ...NAMESAKES],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message },
@@ -53,6 +61,10 @@ module.exports = [
         { paths: [...LARGE_ENTRY_POINTS, 'react', 'react-i18next'] },
       ],
     },
+  },
+  {
+    files: ['src/{screens,components}/**'],
+    rules: { 'no-restricted-syntax': ['error', OFF_THE_SCALE] },
   },
   { files: ['src/services/device/**'], languageOptions: { globals: { ErrorUtils: 'readonly' } } },
   { files: ['src/**/*.web.js'], languageOptions: { globals: globals.browser } },

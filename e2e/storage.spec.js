@@ -140,3 +140,28 @@ test('a copy is made once the app is left alone', async ({ user, page }) => {
       .finally(() => user.tap('Back'));
   }).toPass();
 });
+
+test("a start waits for the last page's SQLite to let go of the files", async ({
+  user,
+  page,
+  context,
+}) => {
+  await openShop(user, due(1, TODAY));
+  await page.goto('/metadata.json');
+  const other = await context.newPage();
+  await other.goto('/metadata.json');
+  await other.evaluate(() => (window.worker = new Worker(URL.createObjectURL(new Blob([''])))));
+  await expect.poll(() => other.workers().length).toBe(1);
+  await expect(() =>
+    other.workers()[0].evaluate(async () => {
+      const folder = await (
+        await navigator.storage.getDirectory()
+      ).getDirectoryHandle('expo-sqlite');
+      self.held = await (await folder.values().next()).value.createSyncAccessHandle();
+    }),
+  ).toPass();
+  await page.goto('/');
+  await page.waitForTimeout(1500);
+  await other.close();
+  await user.see('Customer 1');
+});

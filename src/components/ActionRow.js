@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { corners, palette } from '../constants/theme';
+import { corners, palette, space } from '../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import { layout } from './layout';
@@ -29,6 +29,6 @@ export default function ActionRow({ icon, label, hint, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 12 },
-  tile: { padding: 11, borderRadius: corners.tile, backgroundColor: palette.brandTint },
+  row: { gap: space.ms },
+  tile: { padding: space.ms, borderRadius: corners.tile, backgroundColor: palette.brandTint },
 });

@@ -1,16 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import { directionProps } from '../services/device/direction';
 import { noteActivity } from '../utils/idle';
 import KeyboardRoom from './KeyboardRoom';
 import TapShield from './TapShield';
 
 export default function AppFrame({ children }) {
-  const { i18n } = useTranslation();
+  const { direction } = useWords();
   return (
-    <View role="main" onTouchStart={noteActivity} {...directionProps(i18n.dir(), styles.frame)}>
+    <View role="main" onTouchStart={noteActivity} {...directionProps(direction, styles.frame)}>
       <StatusBar style="light" />
       <KeyboardRoom>{children}</KeyboardRoom>
       <TapShield />

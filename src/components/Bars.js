@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   },
   pale: { backgroundColor: palette.brandPale },
   empty: { backgroundColor: palette.line },
-  caption: { paddingHorizontal: 0 },
+  // Urdu's Thursday is wider than its column, and its neighbours are narrower.
+  caption: { paddingHorizontal: 0, marginHorizontal: -space.sm, maxWidth: '200%' },
 });

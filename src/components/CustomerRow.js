@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { palette, space, TOUCH_TARGET } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import { layout } from './layout';
 import Photo from './Photo';
@@ -9,7 +9,7 @@ import Pill from './Pill';
 import Touch from './Touch';
 
 function CustomerRow({ id, name, phone, bookNo, photoUri, openOrders, onPress, style }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const photo = (
     <Photo name={photoUri} label={t('photo.title')} size={TOUCH_TARGET} icon="person-outline" />
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { palette } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import { useFields } from '../hooks/useFields';
 import { MONEY_FATES } from '../rules/money';
 import { showRupees } from '../utils/show';
@@ -10,7 +10,7 @@ import FieldsPrompt from './form/FieldsPrompt';
 import QuietButton from './QuietButton';
 
 function DeletePrompt({ title, consequence, owed, held, usualFate = null, onDelete, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const fields = useFields({ fate: usualFate });
   return (
     <FieldsPrompt
@@ -43,7 +43,7 @@ function DeletePrompt({ title, consequence, owed, held, usualFate = null, onDele
  * `held`, `onDelete` is told what became of it.
  */
 export default function DeleteButton(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
   return (
     <>

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LANGUAGES } from '../constants/languages';
 import { palette, space } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import MainButton from './MainButton';
 import QuietButton from './QuietButton';
@@ -10,7 +10,7 @@ import QuietButton from './QuietButton';
 /** In both languages, since the shop's choice may be in the database that would not open. */
 export default function FailureScreen({ code, onRetry, onBack, children }) {
   const insets = useSafeAreaInsets();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const inBoth = (key) => LANGUAGES.map((lng) => t(key, { lng }));
   return (
     <ScrollView

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../context/WordsContext';
 import { showProblem } from '../utils/show';
 import Notice from './Notice';
 
 function LookupFailure({ lookup }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const action =
     lookup.error.code === 'registerDamaged'
@@ -19,7 +19,7 @@ function LookupFailure({ lookup }) {
 }
 
 function Gone() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return <Notice icon="trash-outline" title={t('problems.recordGone')} />;
 }
 

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { palette, space } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 
 /** Stands over the first of a search's rows that were not found as typed. */
 export default function MatchHeading({ match }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <AppText
       role="heading"

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { palette } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import { useOpenLink } from '../hooks/useOpenLink';
 import { smsLink, whatsAppLink } from '../rules/links';
 import AppText from './AppText';
@@ -10,7 +10,7 @@ import QuietButton from './QuietButton';
 
 /** Shows a message, and hands it to WhatsApp or the SMS app, where the tailor sends it. */
 export default function MessagePrompt({ phone, text, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const openLink = useOpenLink();
 
   function sendBy(linkFor) {

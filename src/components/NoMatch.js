@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../context/WordsContext';
 import Notice from './Notice';
 
 export default function NoMatch({ searchText }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const add = {
     icon: 'person-add-outline',

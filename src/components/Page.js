@@ -1,46 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, palette, space, TOUCH_TARGET } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
+import { useStableCallback } from '../hooks/useStableCallback';
 import { isRightToLeft } from '../utils/script';
-import AppText from './AppText';
+import BandTitle from './BandTitle';
 import Footer from './Footer';
 import IconTile from './IconTile';
 import { GUTTER, layout } from './layout';
 
-/** The teal band with Back, the body, and a footer. */
-export default function Page({ title, action, footer, isFirst, children }) {
-  const { t, i18n } = useTranslation();
+const Band = memo(function Band({ title, isFirst, ...action }) {
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const backIcon = isRightToLeft(i18n.language) ? 'arrow-forward' : 'arrow-back';
+  const backIcon = isRightToLeft(language) ? 'arrow-forward' : 'arrow-back';
+  return (
+    <View style={[styles.band, { paddingTop: insets.top + space.sm }]}>
+      <View style={styles.side}>
+        {!isFirst && (
+          <IconTile
+            onBand
+            repeatable
+            icon={backIcon}
+            label={t('common.back')}
+            onPress={navigation.goBack}
+          />
+        )}
+      </View>
+      <BandTitle centered style={layout.fill}>
+        {title}
+      </BandTitle>
+      <View style={styles.side}>{action.icon && <IconTile onBand {...action} />}</View>
+    </View>
+  );
+});
+
+/** The teal band with Back and perhaps an `action`, the body, and a footer. */
+export default function Page({ title, action, footer, isFirst, children }) {
+  const insets = useSafeAreaInsets();
+  const act = useStableCallback(() => action.onPress());
   return (
     <View style={styles.page}>
-      <View style={[styles.band, { paddingTop: insets.top + space.sm }]}>
-        <View style={styles.side}>
-          {!isFirst && (
-            <IconTile
-              onBand
-              repeatable
-              icon={backIcon}
-              label={t('common.back')}
-              onPress={navigation.goBack}
-            />
-          )}
-        </View>
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant="title"
-          color={palette.onBrand}
-          centered
-          style={layout.fill}
-        >
-          {title}
-        </AppText>
-        <View style={styles.side}>{action && <IconTile onBand {...action} />}</View>
-      </View>
+      <Band title={title} isFirst={isFirst} {...action} onPress={act} />
       <View style={[layout.fill, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
       {footer && <Footer>{footer}</Footer>}
     </View>

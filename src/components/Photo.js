@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { corners, palette } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import Icon from './Icon';
 import { layout } from './layout';
 import QuietButton from './QuietButton';
@@ -10,7 +10,7 @@ import StoredPicture from './StoredPicture';
 import Touch from './Touch';
 
 function FullSize({ name, label, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Portal>
       <Modal
@@ -36,7 +36,7 @@ function FullSize({ name, label, onClose }) {
 }
 
 function OpeningPhoto({ name, label, isSmall, frame, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isOpen, setOpen] = useState(false);
   return (
     <>

@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
   pill: {
     borderRadius: corners.pill,
     paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    paddingVertical: space.xxs,
     maxWidth: '100%',
   },
 });

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { corners, palette, space } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import { layout } from './layout';
 import MainButton from './MainButton';
@@ -23,7 +23,7 @@ export default function Prompt({
   hasField,
   children,
 }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   useEffect(() => {
     if (!hasField) Keyboard.dismiss();
@@ -41,7 +41,11 @@ export default function Prompt({
         contentContainerStyle={styles.dialog}
       >
         <View role="dialog" aria-modal aria-label={title} style={styles.body}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <AppText role="heading" aria-level={2} variant="heading">
               {title}
             </AppText>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { palette } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import { mapValues } from '../utils/collections';
 import { showRupees } from '../utils/show';
 import AppText from './AppText';
@@ -10,7 +10,7 @@ import Prompt from './Prompt';
 import QuietButton from './QuietButton';
 
 function Candidate({ set, label, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={layout.stack}>
       {set ? (
@@ -25,7 +25,7 @@ function Candidate({ set, label, onPress }) {
 
 /** Asks the `Question` that stopped a save, from `useFields`. Cancel saves nothing. */
 export default function QuestionPrompt({ question }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!question) return null;
   const { code, details, answer, dismiss } = question;
   const shown = mapValues(details, (value) =>

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import TextBox from './form/TextBox';
 import { GUTTER } from './layout';
 
 /** The search box above a list, with that list's filters under it. */
 export default function SearchBox({ hint, value, onChange, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={styles.box}>
       <TextBox

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { Portal } from 'react-native-paper';
 import { LANGUAGE_OPTIONS } from '../constants/languages';
+import { useWords } from '../context/WordsContext';
 import { switchWords } from '../services/language';
 import Recovery from './backup/Recovery';
 import FailureScreen from './FailureScreen';
@@ -10,7 +10,7 @@ const WITH_RECOVERY = ['registerDamaged', 'cannotOpen', 'upgradeFailed'];
 
 /** Stands in for the app when the register will not open. */
 export default function StartFailure({ code, onRetry }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   return (
     <Portal.Host>
       <FailureScreen code={code} onRetry={onRetry}>
@@ -19,7 +19,7 @@ export default function StartFailure({ code, onRetry }) {
             <Chips
               label={t('settings.language')}
               options={LANGUAGE_OPTIONS}
-              value={i18n.language}
+              value={language}
               onChange={switchWords}
             />
             <Recovery isDamaged={code === 'registerDamaged'} />

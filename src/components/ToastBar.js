@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corners, palette, space, TOUCH_TARGET } from '../constants/theme';
 import { useCurrentToast, useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import { GUTTER, layout } from './layout';
 import QuietButton from './QuietButton';
@@ -12,7 +12,7 @@ const ABOVE_FOOTER = 84;
 const BUTTON_COLUMN = 82;
 
 export default function ToastBar() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const toast = useCurrentToast();
   const showToast = useToast();
   const insets = useSafeAreaInsets();

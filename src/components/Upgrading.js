@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LANGUAGES } from '../constants/languages';
 import { space } from '../constants/theme';
+import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import Progress from './Progress';
 
 /** In both languages, since the shop's choice is in the database that is being upgraded. */
 export default function Upgrading({ progress }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const sentences = LANGUAGES.map((lng) => t('app.upgrading', { lng }));
   return (
     <View style={styles.screen}>

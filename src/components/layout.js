@@ -31,7 +31,7 @@ export const layout = StyleSheet.create({
     gap: space.sm,
     backgroundColor: palette.card,
     borderRadius: corners.card,
-    paddingHorizontal: 10,
+    paddingHorizontal: space.sm,
     marginHorizontal: GUTTER,
     marginBottom: space.sm,
   },

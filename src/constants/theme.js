@@ -26,7 +26,7 @@ export const tones = {
   late: { ink: '#991B1B', ground: '#FEE2E2' },
 };
 
-export const space = { xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 };
+export const space = { xxs: 2, xs: 4, sm: 8, ms: 12, md: 16, lg: 24, xl: 32 };
 
 export const corners = { tile: 14, field: 16, button: 18, card: 22, band: 28, pill: 999 };
 

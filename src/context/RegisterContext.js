@@ -2,10 +2,11 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { sharedRegister } from '../services/database/sharedRegister';
 import { isPickOpen } from '../services/device/camera';
 import { noteFailure } from '../services/errorLog';
 import { switchLanguage } from '../services/language';
-import { restartApp, sharedRegister, startUp } from '../services/startUp';
+import { restartApp, startUp } from '../services/startUp';
 
 SplashScreen.preventAutoHideAsync();
 

@@ -1,6 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useEffectEvent, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { getBackupFolder } from '../services/backup/folderBackups';
 import { createUpkeep } from '../services/backup/upkeep';
@@ -10,6 +9,7 @@ import { showProblem } from '../utils/show';
 import { skipRepeats } from '../utils/skipRepeats';
 import { useRegister } from './RegisterContext';
 import { useToast } from './ToastContext';
+import { useWords } from './WordsContext';
 
 const IDLE = { afterMs: 10_000, againMs: 5 * 60_000 };
 
@@ -20,7 +20,7 @@ export const useBackupFolder = () => useContext(UpkeepContext);
 
 /** Runs the copies, folder backups and sweeps while the tailor is not using the app. */
 export default function UpkeepProvider({ children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register, shop } = useRegister();
   const queryClient = useQueryClient();
   const showToast = useToast();

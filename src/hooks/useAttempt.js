@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import { noteFailure } from '../services/errorLog';
 import { showProblem } from '../utils/show';
 import { skipRepeats } from '../utils/skipRepeats';
 
 /** Runs one action at a time, ignoring taps meanwhile, and says in a toast why it failed. */
 export function useAttempt() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const showToast = useToast();
   const [once] = useState(skipRepeats);
   const [isBusy, setBusy] = useState(false);

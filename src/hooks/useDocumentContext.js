@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useRegister } from '../context/RegisterContext';
 import { useToday } from '../context/TodayContext';
+import { useWords } from '../context/WordsContext';
 
 /** What a PDF needs besides its orders. */
 export function useDocumentContext() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const { shop } = useRegister();
-  return { t, language: i18n.language, shop, today: useToday() };
+  return { t, language, shop, today: useToday() };
 }

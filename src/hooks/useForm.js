@@ -52,7 +52,7 @@ export function useForm({ initial, save, onSaved, staysOpen = false }) {
     pristine,
     isDirty,
     exit,
-    photos,
+    photoField: photos.field,
     keepDraft,
     finish,
     submit: () => finish(save, onSaved),

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -6,9 +5,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useRegister } from '../context/RegisterContext';
+import { useIsShown } from '../context/ShownContext';
 import { noteFailure } from '../services/errorLog';
-
-// A hidden screen keeps what it has, and looks again when it is shown if anything was written.
 
 const finders = [];
 
@@ -32,7 +30,7 @@ export function useLookup(find, input, { keepPrevious = true } = {}) {
   return useQuery({
     queryKey: keyFor(find, input),
     queryFn: () => ask(register, find, input),
-    enabled: useIsFocused(),
+    enabled: useIsShown(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }
@@ -54,7 +52,7 @@ export function usePagedLookup(list, view) {
     initialPageParam: null,
     getNextPageParam: (page) => page.next,
     select: allRows,
-    enabled: useIsFocused(),
+    enabled: useIsShown(),
     placeholderData: keepPreviousData,
   });
 }

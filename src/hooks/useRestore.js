@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRegister } from '../context/RegisterContext';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import { checkBackup } from '../services/backup/checkBackup';
 import { placeOfCopy } from '../services/backup/copyShelf';
 import { restoreBackup } from '../services/backup/restore';
@@ -13,7 +13,7 @@ import { useLongJob } from './useLongJob';
 
 /** The steps of a restore: pick, check, compare, swap. RestorePrompt shows them. */
 export function useRestore() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register, adoptShop } = useRegister();
   const queryClient = useQueryClient();
   const showToast = useToast();

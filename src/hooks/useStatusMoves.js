@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRegister } from '../context/RegisterContext';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import { MOVES } from '../rules/status';
 import { tick } from '../services/device/feedback';
 import { noteFailure } from '../services/errorLog';
@@ -22,7 +22,7 @@ const NONE_MOVED = {};
  * A long list gives `refreshRow`, and is then not read again.
  */
 export function useStatusMoves(refreshRow) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register } = useRegister();
   const queryClient = useQueryClient();
   const showToast = useToast();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
 import { tick } from '../services/device/feedback';
 import { undo } from '../services/register/undo';
 import { useAttempt } from './useAttempt';
@@ -7,7 +7,7 @@ import { useWrite } from './useWrite';
 
 /** Like `useWrite`, for a task that resolves to undo steps. The bar says `text`, and offers Undo. */
 export function useUndoableWrite() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const write = useWrite();
   const showToast = useToast();
   const { attempt } = useAttempt();

@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { palette } from '../constants/theme';
 import { useRegister } from '../context/RegisterContext';
 import { useToast, withoutUndoBar } from '../context/ToastContext';
+import { useWords } from '../context/WordsContext';
+import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import { mayAnimate } from '../services/device/feedback';
 import ScreenFrame from './ScreenFrame';
 
@@ -15,7 +16,7 @@ const Stack = createStackNavigator();
 const FIRST_RUN_SCREENS = { Setup: () => require('../screens/settings/ShopFormScreen').default };
 
 const SHOP_SCREENS = {
-  Dashboard: () => require('../screens/dashboard/DashboardScreen').default,
+  Dashboard: () => DashboardScreen,
   Customers: () => require('../screens/customers/CustomersScreen').default,
   Customer: () => require('../screens/customers/CustomerScreen').default,
   CustomerForm: () => require('../screens/customers/CustomerFormScreen').default,
@@ -54,7 +55,7 @@ function openingState(shop, forms) {
 }
 
 export default function ShopStack() {
-  const { t, i18n } = useTranslation();
+  const { t, direction } = useWords();
   const { shop, drafts } = useRegister();
   const [initialState] = useState(() => openingState(shop, drafts.restoredRoutes));
   const showToast = useToast();
@@ -68,7 +69,7 @@ export default function ShopStack() {
 
   return (
     <NavigationContainer
-      direction={i18n.dir()}
+      direction={direction}
       initialState={initialState}
       documentTitle={{ formatter: () => t('app.name') }}
       onStateChange={follow}

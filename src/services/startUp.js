@@ -1,9 +1,8 @@
 import { loadAsync } from 'expo-font';
 import { fontFiles } from '../constants/fontFiles';
-import { connectRegister } from './database/registerConnection';
+import { claimRegister, closeSharedRegister } from './database/sharedRegister';
 import { abandonPicks } from './device/camera';
-import { keepCodeOffline } from './device/offline';
-import { claimStorage, reloadApp, watchCrashes } from './device/system';
+import { reloadApp, watchCrashes } from './device/system';
 import { loadErrorLog, noteFailure } from './errorLog';
 import { deviceLanguage, switchLanguage, switchWords } from './language';
 import { createDraftKeeper } from './register/draftKeeper';
@@ -11,25 +10,16 @@ import { listDrafts } from './register/drafts';
 import { getShop } from './register/shop';
 import { upgradeRegister } from './upgrade';
 
-// One for each JavaScript runtime: Android rebuilds the screens when the font size changes, and a
-// second connection could meet the first one closing.
-let connection = null;
-
-export const sharedRegister = () => (connection ??= connectRegister());
-
 /** Reloading with the database open can break it on Android. */
 export async function closeRegister() {
-  const closing = connection;
-  connection = null;
   abandonPicks();
-  await closing?.close();
+  await closeSharedRegister();
 }
 
 export const restartApp = () => closeRegister().catch(console.warn).then(reloadApp);
 
 async function loadRegister(register, onProgress) {
-  await claimStorage();
-  await keepCodeOffline().catch(console.warn);
+  await claimRegister();
   let isUpgrading = false;
   try {
     await upgradeRegister(register, {

@@ -248,6 +248,7 @@ export const everydayJourneys = {
     await user.see('The backup is restored');
     await steps.back();
     await steps.seeCounts(1, 1, 0);
+    await user.restart();
     await user.tap('Settings');
     await user.pickFile('Restore', 'test/fixtures/version1-plain/backup.db');
     await user.see('This backup is of another shop.');

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../context/WordsContext';
 import { deleteCopy } from '../../services/backup/copyShelf';
 import { listEarlierCopies } from '../../services/backup/earlierCopies';
 import { inTurn } from '../../services/backup/turns';
@@ -12,7 +12,7 @@ import DeleteButton from '../DeleteButton';
 const shelvedCopies = () => inTurn(shelveReplacedData).catch(console.warn).then(listEarlierCopies);
 
 function CopyRow({ card, onBringBack, onDeleted }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   const { summary, reason } = card;
   return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../context/WordsContext';
 import Progress from '../Progress';
 import Prompt from '../Prompt';
 
 /** The progress of a job from `useLongJob`, or why it failed. */
 export default function JobPrompt({ job: { state, dismiss }, failedTitle }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!state) return null;
   if (state.problem) {
     return (

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRegister } from '../../context/RegisterContext';
+import { useWords } from '../../context/WordsContext';
 import { useLongJob } from '../../hooks/useLongJob';
 import { useRestore } from '../../hooks/useRestore';
 import { Problem } from '../../rules/problems';
@@ -17,7 +17,7 @@ import RestorePrompt from './RestorePrompt';
 
 /** The ways back to a whole register, for one that is damaged or will not open. */
 export default function Recovery({ isDamaged }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register } = useRegister();
   const restore = useRestore();
   const repair = useLongJob();

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { warningFor } from '../../services/backup/summary';
 import { showCopyFacts } from '../../utils/show';
 import AppText from '../AppText';
@@ -8,7 +8,7 @@ import Prompt from '../Prompt';
 import JobPrompt from './JobPrompt';
 
 function Side({ title, summary }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View
       accessible
@@ -23,7 +23,7 @@ function Side({ title, summary }) {
       </AppText>
       <AppText variant="label">{summary.shopName}</AppText>
       {showCopyFacts(t, summary).map((fact) => (
-        <AppText key={fact} variant="detail">
+        <AppText key={fact} variant="caption">
           {fact}
         </AppText>
       ))}
@@ -32,7 +32,7 @@ function Side({ title, summary }) {
 }
 
 export default function RestorePrompt({ restore: { job, offer, confirm, decline } }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (job.state || !offer) return <JobPrompt job={job} failedTitle={t('backup.notRestored')} />;
   const { phone, backup } = offer;
   const warning = warningFor(phone, backup.summary);

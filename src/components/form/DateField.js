@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { showDay, showWeekday } from '../../utils/show';
 import AppText from '../AppText';
 import Icon from '../Icon';
@@ -8,8 +9,8 @@ import { layout } from '../layout';
 import DatePicker from './DatePicker';
 import Field from './Field';
 
-export default function DateField({ label, value, onChange, problem, refusal, children }) {
-  const { t } = useTranslation();
+function DateField({ label, value, onChange, problem, refusal, children }) {
+  const { t } = useWords();
   const shown = value
     ? t('calendar.withWeekday', { weekday: showWeekday(t, value), day: showDay(t, value) })
     : t('form.chooseDate');
@@ -27,6 +28,8 @@ export default function DateField({ label, value, onChange, problem, refusal, ch
     </Field>
   );
 }
+
+export default memo(DateField);
 
 const styles = StyleSheet.create({
   box: {

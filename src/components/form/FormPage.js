@@ -1,7 +1,7 @@
 import { useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { layout } from '../layout';
 import MainButton from '../MainButton';
@@ -20,7 +20,7 @@ export default function FormPage({
   ...pageProps
 }) {
   const submit = useStableCallback(form.submit);
-  const { t } = useTranslation();
+  const { t } = useWords();
   const scroller = useRef(null);
   const content = useRef(null);
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../context/WordsContext';
 import { findGarment, garmentsLike } from '../../rules/garments';
 import { showGarment } from '../../utils/show';
 import QuietButton from '../QuietButton';
@@ -7,14 +7,14 @@ import Chips from './Chips';
 
 /** The garments that match what is typed, a few at first. `onChoose` gets a name as it is shown. */
 export default function GarmentChips({ types, typed, atFirst, onChoose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const [limit, setLimit] = useState(atFirst);
   const [typedBefore] = useState(typed);
   const chosen = findGarment(types, typed);
   const matching = chosen || typed === typedBefore ? types : garmentsLike(types, typed);
   const options = matching
     .slice(0, limit)
-    .map(({ name }) => showGarment(i18n.language, name))
+    .map(({ name }) => showGarment(language, name))
     .map((label) => ({ value: label, label }));
   return (
     <>
@@ -22,7 +22,7 @@ export default function GarmentChips({ types, typed, atFirst, onChoose }) {
         <Chips
           label={t('settings.garmentTypes')}
           options={options}
-          value={chosen && showGarment(i18n.language, chosen.name)}
+          value={chosen && showGarment(language, chosen.name)}
           onChange={onChoose}
         />
       )}

@@ -1,6 +1,7 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { palette } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { choosePhoto, takePhoto } from '../../services/device/camera';
 import { openSystemSettings } from '../../services/device/system';
 import { layout } from '../layout';
@@ -9,10 +10,8 @@ import QuietButton from '../QuietButton';
 import Field from './Field';
 
 /** Edits the photo at `path` in a form. Until Save, the form's draft is what owns a new photo. */
-export default function PhotoField({ form, label, path = 'photoUri' }) {
-  const { t } = useTranslation();
-  const { value, onChange } = form.field(path);
-  const problem = form.photos.problemAt(path);
+function PhotoField({ label, path, value, problem, onChange, onPick }) {
+  const { t } = useWords();
   return (
     <Field label={label} problem={problem}>
       {value && (
@@ -30,13 +29,13 @@ export default function PhotoField({ form, label, path = 'photoUri' }) {
           tinted
           icon="camera-outline"
           label={t('photo.take')}
-          onPress={() => form.photos.pick(path, takePhoto)}
+          onPress={() => onPick(path, takePhoto)}
         />
         <QuietButton
           tinted
           icon="images-outline"
           label={t('photo.choose')}
-          onPress={() => form.photos.pick(path, choosePhoto)}
+          onPress={() => onPick(path, choosePhoto)}
         />
       </View>
       {problem?.code === 'cameraDenied' && openSystemSettings && (
@@ -49,3 +48,5 @@ export default function PhotoField({ form, label, path = 'photoUri' }) {
     </Field>
   );
 }
+
+export default memo(PhotoField);

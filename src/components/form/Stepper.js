@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { faces, palette, typeScale } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { countBetween, MAX_QUANTITY } from '../../rules/orders';
 import { orNull } from '../../rules/problems';
 import IconTile from '../IconTile';
 
 function Stepper({ label, value, onChange, problem, least = 1, most = MAX_QUANTITY }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const count = orNull(() => countBetween(least, most)(value)) ?? least;
   const step = (by, icon, name) => (
     <IconTile

@@ -1,10 +1,11 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { corners, faces, palette } from '../../constants/theme';
+import { corners, faces, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { directionProps } from '../../services/device/direction';
 import { noteActivity } from '../../utils/idle';
-import { hasUrdu, isRightToLeft } from '../../utils/script';
+import { hasUrdu } from '../../utils/script';
 
 const KINDS = {
   name: { autoCapitalize: 'words', autoCorrect: false },
@@ -16,11 +17,11 @@ const KINDS = {
 };
 
 /** `kind` chooses the keyboard. */
-export default function TextBox({ label, kind = 'name', value, onChange, ...props }) {
-  const { i18n } = useTranslation();
+function TextBox({ label, kind = 'name', value, onChange, ...props }) {
+  const { direction: appDirection } = useWords();
   const isUrdu = hasUrdu(value || props.placeholder || '');
   // Typed into a right-to-left box, the groups of a phone number would show in reverse.
-  const direction = /^[\d+]/.test(value) && !isUrdu ? 'ltr' : i18n.dir();
+  const direction = /^[\d+]/.test(value) && !isUrdu ? 'ltr' : appDirection;
   return (
     <View {...directionProps(direction)}>
       <TextInput
@@ -34,7 +35,7 @@ export default function TextBox({ label, kind = 'name', value, onChange, ...prop
         outlineStyle={styles.outline}
         style={[
           kind === 'notes' ? styles.lines : styles.line,
-          { textAlign: isRightToLeft(i18n.language) ? 'right' : 'left' },
+          { textAlign: appDirection === 'rtl' ? 'right' : 'left' },
         ]}
         contentStyle={[
           isUrdu ? styles.urdu : styles.latin,
@@ -47,6 +48,8 @@ export default function TextBox({ label, kind = 'name', value, onChange, ...prop
   );
 }
 
+export default memo(TextBox);
+
 const styles = StyleSheet.create({
   outline: { borderRadius: corners.field },
   line: { height: 52 },
@@ -55,6 +58,6 @@ const styles = StyleSheet.create({
   urdu: { fontFamily: faces.urdu, letterSpacing: 0 },
   // On iOS, Paper's padding would leave Urdu 16 points.
   oneLine: { paddingTop: 0, paddingBottom: 0 },
-  latinLines: { paddingTop: 14, paddingBottom: 14 },
-  urduLines: { lineHeight: 40, paddingTop: 6, paddingBottom: 6 },
+  latinLines: { paddingTop: space.ms, paddingBottom: space.ms },
+  urduLines: { lineHeight: 40, paddingTop: space.sm, paddingBottom: space.sm },
 });

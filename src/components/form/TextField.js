@@ -1,8 +1,9 @@
 import { memo, useContext, useEffect, useRef } from 'react';
+import Caution from '../Caution';
 import Field, { FormContext } from './Field';
 import TextBox from './TextBox';
 
-function TextField({ label, problem, refusal, style, children, ...props }) {
+function TextField({ label, problem, refusal, caution, style, children, ...props }) {
   const { inputs } = useContext(FormContext);
   const input = useRef(null);
 
@@ -32,6 +33,7 @@ function TextField({ label, problem, refusal, style, children, ...props }) {
         onSubmitEditing={movesOn ? focusNext : undefined}
         {...props}
       />
+      {caution ? <Caution>{caution}</Caution> : null}
       {children}
     </Field>
   );

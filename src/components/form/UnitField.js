@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../context/WordsContext';
 import { UNITS } from '../../rules/measurements';
 import ChoiceField from './ChoiceField';
 
 export default function UnitField(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const options = UNITS.map((value) => ({ value, label: t(`units.${value}`) }));
   return <ChoiceField options={options} {...props} />;
 }

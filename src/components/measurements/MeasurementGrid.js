@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { palette } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { dayOf } from '../../utils/days';
 import { showDay, showGarment } from '../../utils/show';
 import { showStyles } from '../../utils/showMeasurements';
@@ -11,14 +11,14 @@ import Cells from './Cells';
 
 /** A customer's measurement set, an earlier version of one, or an order's copy. */
 export default function MeasurementGrid({ set, chosenStyles = set.styles ?? [], end }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const today = useToday();
   const updated = t('measurements.updated', { day: showDay(t, dayOf(set.updatedAt), today) });
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="strong">{showGarment(i18n.language, set.garmentName)}</AppText>
+          <AppText variant="strong">{showGarment(language, set.garmentName)}</AppText>
           <AppText
             variant="caption"
             color={palette.muted}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '../../context/WordsContext';
 import { styleGroupsFor, toggleStyle } from '../../rules/garments';
 import { showStyle } from '../../utils/showMeasurements';
 import Chip from '../form/Chip';
@@ -9,7 +9,7 @@ import { layout } from '../layout';
 
 /** All are optional, so a second tap takes a choice back. */
 function StyleChips({ styleSet, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return styleGroupsFor(styleSet, value).map((group) => {
     const title = t(`styles.groups.${group.name}`);
     return (

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { corners, palette, space, TOUCH_TARGET } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { useLookup } from '../../hooks/useLookup';
 import { getLoads } from '../../services/register/slips';
 import { dateOf, shiftDay } from '../../utils/days';
@@ -17,7 +17,7 @@ import Touch from '../Touch';
 const DAYS_SHOWN = 15;
 
 function Day({ day, name, pieces, isChosen, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const color = isChosen ? palette.onBrand : palette.ink;
   const spoken = name
     ? t('calendar.withWeekday', { weekday: name, day: showLongDay(t, day) })
@@ -50,7 +50,7 @@ const MemoDay = memo(Day);
 
 /** The coming days, each with the pieces already promised for it, and a calendar for any other. */
 function DayStrip({ value, onChange, problem, refusal }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useToday();
   const days = Array.from({ length: DAYS_SHOWN }, (_, ahead) => shiftDay(today, ahead));
   const loads = useLookup(getLoads, { from: today, to: days.at(-1), also: value }).data ?? {};

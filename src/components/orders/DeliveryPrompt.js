@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { palette } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useFields } from '../../hooks/useFields';
 import { useLookup } from '../../hooks/useLookup';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
@@ -24,13 +24,13 @@ import ShareFields from './ShareFields';
 const lineFor = (order) => ({ id: order.id, pieces: String(piecesLeft(order)), price: '' });
 
 function LineFields({ order, fields, path, isNamed }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const pieces = fields.field(`${path}.pieces`);
   const hasFields = piecesLeft(order) > 1 || !hasPrice(order);
   return (
     <>
       {isNamed && hasFields && (
-        <AppText variant="label">{showOrderLine(t, i18n.language, order)}</AppText>
+        <AppText variant="label">{showOrderLine(t, language, order)}</AppText>
       )}
       {piecesLeft(order) > 1 && (
         <View style={layout.ends}>
@@ -55,7 +55,7 @@ function LineFields({ order, fields, path, isNamed }) {
 
 /** Hands an order over, with any others that are ready for the same customer, and one payment. */
 export default function DeliveryPrompt({ order, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const writeUndoably = useUndoableWrite();
   const others = useLookup(listAlsoReady, order.id).data;
   // Nothing is preselected: a hurried tap must not write off what is owed.
@@ -100,7 +100,7 @@ export default function DeliveryPrompt({ order, onClose }) {
               <Chip
                 key={other.id}
                 role="checkbox"
-                label={showOrderLine(t, i18n.language, other)}
+                label={showOrderLine(t, language, other)}
                 isChosen={chosen.includes(other)}
                 onPress={() => toggle(other)}
               />

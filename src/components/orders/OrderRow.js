@@ -1,7 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corners, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { balanceOf } from '../../rules/money';
 import { showBalance } from '../../rules/moneyWords';
 import { daysLate, daysWaiting } from '../../rules/status';
@@ -46,7 +46,7 @@ function keyFor(t, order, { onToggle, onDeliver }) {
  * order changes. `section` is set on the Dashboard, and `movedTo` just after a tap.
  */
 function OrderRow({ section, movedTo, today, onOpen, onToggle, onDeliver, ...order }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const badge = badgeFor(t, order, section, today);
   const balance = balanceOf(order);
   const isOwedAfterDelivery = order.status === 'delivered' && balance > 0;
@@ -75,7 +75,7 @@ function OrderRow({ section, movedTo, today, onOpen, onToggle, onDeliver, ...ord
           </View>
           <View style={layout.ends}>
             <AppText variant="detail" color={palette.muted}>
-              {showItems(t, i18n.language, order)}
+              {showItems(t, language, order)}
             </AppText>
             <AppText
               variant={isOwedAfterDelivery ? 'label' : 'detail'}
@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingVertical: 6,
+    paddingVertical: space.xs,
   },
   // The new status lies over the row, whose height must not change while taps may still come.
   unseen: { opacity: 0 },
@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   number: {
     minWidth: 44,
     height: 44,
-    paddingHorizontal: 3,
+    paddingHorizontal: space.xs,
     justifyContent: 'center',
     borderRadius: corners.tile,
     backgroundColor: palette.brandTint,

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWords } from '../../context/WordsContext';
 import { useFields } from '../../hooks/useFields';
 import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 import { balanceOf, parseReceived, PAYMENT_SHARES, spread } from '../../rules/money';
@@ -15,7 +15,7 @@ import ShareFields from './ShareFields';
 
 /** Receives one sum towards `orders`. Where they are several, it shows the split before it saves. */
 export default function PaymentPrompt({ name, orders, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const writeUndoably = useUndoableWrite();
   const fields = useFields({ share: 'part', amount: '' });
   const received =
@@ -46,7 +46,7 @@ export default function PaymentPrompt({ name, orders, onClose }) {
         (part, index) =>
           part > 0 && (
             <View key={orders[index].id} style={layout.ends}>
-              <AppText variant="detail">{showOrderLine(t, i18n.language, orders[index])}</AppText>
+              <AppText variant="detail">{showOrderLine(t, language, orders[index])}</AppText>
               <AppText variant="label">{showRupees(t, part)}</AppText>
             </View>
           ),

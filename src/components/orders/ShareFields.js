@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { useWords } from '../../context/WordsContext';
 import ChoiceField from '../form/ChoiceField';
 import TextField from '../form/TextField';
 
 /** How much of a balance was received: a choice of `shares`, and the amount where one is needed. */
 export default function ShareFields({ fields, shares }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { share } = fields.values;
   return (
     <>

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Bars from '../../components/Bars';
@@ -14,6 +13,7 @@ import QuietButton from '../../components/QuietButton';
 import Section from '../../components/Section';
 import { corners, lift, palette, space } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { useLookup } from '../../hooks/useLookup';
 import { getAccounts } from '../../services/register/accounts';
 import { monthOf } from '../../utils/days';
@@ -26,7 +26,7 @@ import { useMonthExport } from './useMonthExport';
 const DEBTORS_AT_FIRST = 5;
 
 function Months({ months }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const named = ({ month, amount }) => `${showMonth(t, month)}: ${showRupees(t, amount)}`;
   const bars = months.map((entry, index) => ({
@@ -34,7 +34,7 @@ function Months({ months }) {
     label: named(entry),
     // An Urdu month has no initial that would tell it from the others.
     captions: [
-      isRightToLeft(i18n.language) ? Number(entry.month.slice(5)) : showMonth(t, entry.month)[0],
+      isRightToLeft(language) ? Number(entry.month.slice(5)) : showMonth(t, entry.month)[0],
     ],
     isPale: index !== months.length - 1,
     onPress: () => navigation.navigate('Month', { month: entry.month }),
@@ -53,7 +53,7 @@ function Months({ months }) {
 }
 
 export default function AccountsScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useToday();
   const [debtors, setDebtors] = useState(DEBTORS_AT_FIRST);
   const lookup = useLookup(getAccounts, { today, debtors });

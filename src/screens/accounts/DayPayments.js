@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Loaded from '../../components/Loaded';
 import QuietButton from '../../components/QuietButton';
 import { palette } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useLookup } from '../../hooks/useLookup';
 import { listReceipts } from '../../services/register/accounts';
 import { showLongDay, showOrderNos, showPayer } from '../../utils/show';
@@ -14,7 +14,7 @@ import MoneyRow from './MoneyRow';
 const AT_FIRST = 5;
 
 export default function DayPayments({ day }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const [shown, setShown] = useState(AT_FIRST);
   const lookup = useLookup(listReceipts, { from: day, limit: shown + 1 });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import IconTile from '../../components/IconTile';
 import MessagePrompt from '../../components/MessagePrompt';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { useDocumentContext } from '../../hooks/useDocumentContext';
 import { useLookup } from '../../hooks/useLookup';
 import { messageText } from '../../services/documents/messages';
@@ -24,7 +24,7 @@ function Reminder({ id, name, phone, onClose }) {
 }
 
 function DebtorRow({ id, name, phone, owed, orders, since }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const today = useToday();
   const [isReminding, setReminding] = useState(false);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Figure from '../../components/Figure';
 import Icon from '../../components/Icon';
@@ -9,6 +8,7 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import { space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useLookup } from '../../hooks/useLookup';
 import { listTakings } from '../../services/register/accounts';
 import { sumOf } from '../../utils/collections';
@@ -19,7 +19,7 @@ import { useMonthExport } from './useMonthExport';
 
 /** A month's days. A tap on one shows its payments. */
 export default function MonthScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { month } = route.params;
   const lookup = useLookup(listTakings, month);
   const [openDay, setOpenDay] = useState(null);

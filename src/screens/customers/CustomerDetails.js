@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -13,6 +12,7 @@ import Photo from '../../components/Photo';
 import QuietButton from '../../components/QuietButton';
 import Section from '../../components/Section';
 import { palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { callLink } from '../../rules/links';
 import { balanceOf } from '../../rules/money';
@@ -20,7 +20,7 @@ import { sumOf } from '../../utils/collections';
 import { showGarment, showRupees } from '../../utils/show';
 
 function Owed({ customer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
   const { name, owing } = customer;
   return (
@@ -41,7 +41,7 @@ function Owed({ customer }) {
 }
 
 function Family({ customer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   return (
     <View style={layout.chips}>
@@ -54,25 +54,20 @@ function Family({ customer }) {
           onPress={() => navigation.push('Customer', { id })}
         />
       ))}
-      <QuietButton
-        icon="person-add-outline"
-        label={t('customer.addFamily')}
-        onPress={() => navigation.push('CustomerForm', { typed: customer.phone })}
-      />
     </View>
   );
 }
 
 /** Everything on a customer's page above their orders. */
 export default function CustomerDetails({ customer, hasOrders }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const openLink = useOpenLink();
   const measure = (garment) =>
     navigation.push('Measurements', { customerId: customer.id, garment });
 
   function renderSet(set) {
-    const label = `${t('common.edit')}: ${showGarment(i18n.language, set.garmentName)}`;
+    const label = `${t('common.edit')}: ${showGarment(language, set.garmentName)}`;
     return (
       <Card key={set.id}>
         <MeasurementGrid
@@ -108,16 +103,23 @@ export default function CustomerDetails({ customer, hasOrders }) {
             )}
           </View>
         </View>
-        <QuietButton
-          tinted
-          icon="call-outline"
-          label={customer.phone}
-          name={`${t('customer.call')}: ${customer.phone}`}
-          onPress={() => openLink(callLink(customer.phone))}
-        />
+        <View style={layout.row}>
+          <QuietButton
+            tinted
+            icon="call-outline"
+            label={customer.phone}
+            name={`${t('customer.call')}: ${customer.phone}`}
+            onPress={() => openLink(callLink(customer.phone))}
+          />
+          <IconTile
+            icon="person-add-outline"
+            label={t('customer.addFamily')}
+            onPress={() => navigation.push('CustomerForm', { typed: customer.phone })}
+          />
+        </View>
         {customer.notes && <AppText>{customer.notes}</AppText>}
         {customer.owing.length > 0 && <Owed customer={customer} />}
-        <Family customer={customer} />
+        {customer.family.length > 0 && <Family customer={customer} />}
       </Card>
       <Section title={t('measurements.title')} />
       {customer.sets.map(renderSet)}

@@ -1,12 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import Caution from '../../components/Caution';
 import DeleteButton from '../../components/DeleteButton';
 import FormLoader from '../../components/form/FormLoader';
 import FormPage from '../../components/form/FormPage';
 import PhotoField from '../../components/form/PhotoField';
 import TextField from '../../components/form/TextField';
 import { useToast } from '../../context/ToastContext';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { useLookup } from '../../hooks/useLookup';
 import { isOddMobile, parsePhone } from '../../rules/phones';
@@ -33,13 +32,8 @@ function fromSearch(typed = '') {
   return { name, phone };
 }
 
-function Shared({ names, sentence }) {
-  const { t } = useTranslation();
-  return names?.length > 0 && <Caution>{t(sentence, { names: showList(t, names) })}</Caution>;
-}
-
 function CustomerForm({ title, customer, stake }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const showToast = useToast();
   const { forField, typed } = useRoute().params ?? {};
@@ -66,6 +60,8 @@ function CustomerForm({ title, customer, stake }) {
     bookNo: form.values.bookNo,
     exceptId: customer?.id,
   }).data;
+  const sharedWith = (names, sentence) =>
+    names?.length > 0 && t(sentence, { names: showList(t, names) });
 
   function leaveDeleted() {
     // The screens under this one may be the deleted customer's own.
@@ -77,19 +73,24 @@ function CustomerForm({ title, customer, stake }) {
   return (
     <FormPage title={title} form={form}>
       <TextField label={t('customer.name')} {...form.field('name')} />
-      <TextField label={t('customer.phone')} kind="phone" {...form.field('phone')}>
-        {isOddMobile(form.values.phone) && <Caution>{t('customer.oddMobile')}</Caution>}
-        <Shared names={sharing?.phone} sentence="customer.sharedPhone" />
-      </TextField>
+      <TextField
+        label={t('customer.phone')}
+        kind="phone"
+        caution={
+          isOddMobile(form.values.phone)
+            ? t('customer.oddMobile')
+            : sharedWith(sharing?.phone, 'customer.sharedPhone')
+        }
+        {...form.field('phone')}
+      />
       <TextField
         label={t('customer.bookNo')}
         placeholder={t('customer.bookNoHint')}
+        caution={sharedWith(sharing?.bookNo, 'customer.sharedBookNo')}
         {...form.field('bookNo')}
-      >
-        <Shared names={sharing?.bookNo} sentence="customer.sharedBookNo" />
-      </TextField>
+      />
       <TextField label={t('common.notes')} kind="notes" {...form.field('notes')} />
-      <PhotoField form={form} label={t('photo.title')} />
+      <PhotoField {...form.photoField('photoUri')} label={t('photo.title')} />
       {customer && (
         <DeleteButton
           title={t('customer.deleteQuestion', { name: customer.name })}
@@ -107,7 +108,7 @@ function CustomerForm({ title, customer, stake }) {
 }
 
 export default function CustomerFormScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const id = route.params?.id;
   if (!id) return <CustomerForm title={t('customer.new')} />;
   return (

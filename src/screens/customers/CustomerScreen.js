@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
@@ -7,13 +6,14 @@ import MainButton from '../../components/MainButton';
 import OrderList from '../../components/orders/OrderList';
 import Page from '../../components/Page';
 import QuietButton from '../../components/QuietButton';
+import { useWords } from '../../context/WordsContext';
 import { useLookup, usePagedLookup } from '../../hooks/useLookup';
 import { getCustomerPage } from '../../services/register/customerPage';
 import { listOrders } from '../../services/register/orderLists';
 import CustomerDetails from './CustomerDetails';
 
 export default function CustomerScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id } = route.params;
   const view = useMemo(() => ({ customerId: id, latestFirst: true }), [id]);
   const lookup = useLookup(getCustomerPage, id);
@@ -23,6 +23,8 @@ export default function CustomerScreen({ navigation, route }) {
     label: t('common.edit'),
     onPress: () => navigation.push('CustomerForm', { id }),
   };
+  // Drawn once, when both have answered.
+  const isReady = lookup.data && !orders.isPending;
   const againId = lookup.data?.lastOrderId;
   const newOrder = (
     <View style={layout.row}>
@@ -42,7 +44,7 @@ export default function CustomerScreen({ navigation, route }) {
     </View>
   );
   return (
-    <Page title={t('order.customer')} action={lookup.data && edit} footer={lookup.data && newOrder}>
+    <Page title={t('order.customer')} action={isReady && edit} footer={isReady && newOrder}>
       <Loaded lookup={lookup}>
         {(customer) => (
           <Loaded lookup={orders}>

@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import CustomerRow from '../../components/CustomerRow';
 import Loaded from '../../components/Loaded';
 import MatchHeading from '../../components/MatchHeading';
@@ -8,13 +7,14 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import SearchBox from '../../components/SearchBox';
+import { useWords } from '../../context/WordsContext';
 import { usePagedLookup } from '../../hooks/useLookup';
 import { useTopOnChange } from '../../hooks/useTopOnChange';
 import { isBlank } from '../../rules/text';
 import { listCustomers } from '../../services/register/customerLists';
 
 export default function CustomersScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [searchText, setSearchText] = useState('');
   const found = usePagedLookup(listCustomers, { searchText });
   const list = useTopOnChange(searchText);

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { GUTTER } from '../../components/layout';
 import Touch from '../../components/Touch';
 import { corners, lift, palette, space, tones } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { showCount } from '../../utils/show';
 
 const CARDS = {
@@ -16,27 +16,34 @@ const CARDS = {
 
 const sizeFor = (largest) => (largest < 10_000 ? 'figure' : 'heading');
 
-function CountCards(counts) {
-  const { t } = useTranslation();
+const CountCard = memo(function CountCard({ name, count, variant }) {
+  const { t } = useWords();
   const navigation = useNavigation();
+  const { color, opens } = CARDS[name];
+  const label = t(`dashboard.${name}`);
+  return (
+    <Touch
+      label={`${label}: ${showCount(count)}`}
+      onPress={() => navigation.navigate(...opens)}
+      style={styles.card}
+    >
+      <AppText variant={variant} color={color} centered>
+        {showCount(count)}
+      </AppText>
+      <AppText variant="caption" color={palette.muted} centered>
+        {label}
+      </AppText>
+    </Touch>
+  );
+});
+
+function CountCards(counts) {
   const variant = sizeFor(Math.max(...Object.values(counts)));
   return (
     <View style={styles.cards}>
       <View style={styles.band} />
-      {Object.entries(CARDS).map(([name, { color, opens }]) => (
-        <Touch
-          key={name}
-          label={`${t(`dashboard.${name}`)}: ${showCount(counts[name])}`}
-          onPress={() => navigation.navigate(...opens)}
-          style={styles.card}
-        >
-          <AppText variant={variant} color={color} centered>
-            {showCount(counts[name])}
-          </AppText>
-          <AppText variant="caption" color={palette.muted} centered>
-            {t(`dashboard.${name}`)}
-          </AppText>
-        </Touch>
+      {Object.keys(CARDS).map((name) => (
+        <CountCard key={name} name={name} count={counts[name]} variant={variant} />
       ))}
     </View>
   );
@@ -49,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: space.sm,
     paddingHorizontal: GUTTER,
-    paddingTop: 2,
+    paddingTop: space.xxs,
     paddingBottom: space.sm,
   },
   band: {
@@ -67,7 +74,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minHeight: 66,
     justifyContent: 'center',
-    paddingVertical: 6,
+    paddingVertical: space.xs,
     borderRadius: corners.card,
     backgroundColor: palette.card,
   },

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import Loaded from '../../components/Loaded';
-import DeliveryPrompt from '../../components/orders/DeliveryPrompt';
+import { onFirstUse } from '../../components/onFirstUse';
 import { useToday } from '../../context/TodayContext';
 import { useBackupFolder } from '../../context/UpkeepContext';
 import { useLookup } from '../../hooks/useLookup';
@@ -13,6 +13,8 @@ import { SHORT_LIMITS } from './sections';
 import ShopBand from './ShopBand';
 import Shortcuts from './Shortcuts';
 import WorkList from './WorkList';
+
+const DeliveryPrompt = onFirstUse(() => require('../../components/orders/DeliveryPrompt').default);
 
 export default function DashboardScreen() {
   const today = useToday();

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { layout } from '../../components/layout';
 import Notice from '../../components/Notice';
 import { palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 
 const STATES = {
   noCustomers: { icon: 'people-outline', opens: 'CustomerForm' },
@@ -16,7 +16,7 @@ const STATES = {
 
 /** What stands in for the lists in a new shop, or for Due today when it is empty. */
 export default function DayState({ state }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { icon, opens } = STATES[state];
   const title = t(`dashboard.${state}.title`);

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { layout } from '../../components/layout';
 import Pill from '../../components/Pill';
 import { corners, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { showCount, showRupees } from '../../utils/show';
 
 const TONES = { dueToday: 'pending', overdue: 'late', ready: 'done' };
 
 function DayProgress({ done, total }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View style={[layout.row, styles.progress]}>
       <View style={styles.track}>
@@ -23,7 +23,7 @@ function DayProgress({ done, total }) {
 }
 
 export default function ListHeading({ section, counts }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const totalToday = counts.dueToday + counts.doneToday;
   return (
     <View style={[layout.ends, styles.heading]}>
@@ -46,7 +46,7 @@ export default function ListHeading({ section, counts }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: space.md, paddingTop: 6, paddingBottom: space.sm },
+  heading: { paddingHorizontal: space.md, paddingTop: space.sm, paddingBottom: space.sm },
   // A fixed basis, so that a longer figure never wraps the line and moves the rows below it.
   progress: { flexGrow: 1, flexBasis: 130 },
   track: {

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../components/layout';
 import QuietButton from '../../components/QuietButton';
+import { useWords } from '../../context/WordsContext';
 import { MORE_AT_A_TIME } from './sections';
 
 export default function MoreRows({ section, hidden, onMore, onFewer }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const labelled = (label) => ({ label, name: `${label}: ${t(`dashboard.${section}`)}` });
   const more = t('dashboard.showMore', { number: Math.min(hidden, MORE_AT_A_TIME) });
   return (

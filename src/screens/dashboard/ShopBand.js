@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../components/AppText';
+import BandTitle from '../../components/BandTitle';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import { GUTTER, layout } from '../../components/layout';
@@ -11,12 +11,11 @@ import Touch from '../../components/Touch';
 import { corners, palette, space, tones } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { showLongDay } from '../../utils/show';
 
-const LONG_NAME = 24;
-
 function ShopBand({ needsBackup }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const { shop } = useRegister();
   const today = useToday();
@@ -24,14 +23,7 @@ function ShopBand({ needsBackup }) {
   return (
     <View style={[layout.row, styles.band, { paddingTop: insets.top + space.sm }]}>
       <View style={layout.fill}>
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant={shop.name.length > LONG_NAME ? 'label' : 'title'}
-          color={palette.onBrand}
-        >
-          {shop.name}
-        </AppText>
+        <BandTitle>{shop.name}</BandTitle>
         <AppText variant="detail" color={palette.onBrand}>
           {showLongDay(t, today)}
         </AppText>

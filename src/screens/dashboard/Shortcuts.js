@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Footer from '../../components/Footer';
 import Icon from '../../components/Icon';
 import MainButton from '../../components/MainButton';
 import Touch from '../../components/Touch';
-import { palette } from '../../constants/theme';
+import { palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 
 const PLACES = [
   { screen: 'Customers', icon: 'people-outline', label: 'customers.title' },
@@ -16,7 +16,7 @@ const PLACES = [
 ];
 
 function Shortcuts() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   return (
     <Footer>
@@ -48,7 +48,7 @@ function Shortcuts() {
 export default memo(Shortcuts);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   place: { alignItems: 'center', justifyContent: 'center', maxWidth: 68 },
   main: { flex: 1 },
 });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Bars from '../../components/Bars';
 import { GUTTER } from '../../components/layout';
 import Section from '../../components/Section';
 import { space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { dateOf } from '../../utils/days';
 import { showLongDay, showWeekday } from '../../utils/show';
 
@@ -13,7 +13,7 @@ import { showLongDay, showWeekday } from '../../utils/show';
 const FULL_DAY = 5;
 
 function WeekBars({ week }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const bars = week.map(({ day, pieces }) => ({
     amount: pieces,

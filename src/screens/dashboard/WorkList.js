@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import OrderRow from '../../components/orders/OrderRow';
 import PagedList from '../../components/PagedList';
+import { useWords } from '../../context/WordsContext';
 import { mayAnimate } from '../../services/device/feedback';
 import { LONG_WAIT_DAYS } from '../../services/register/dashboard';
 import { showRupees } from '../../utils/show';
@@ -19,7 +19,7 @@ const typeOf = (item) => item.type;
 /** The counts come from `dashboard` and change at once. The rows come from `steady`, and wait. */
 function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeliver }) {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useWords();
   const list = useRef(null);
   const { counts } = dashboard;
   const items = useMemo(() => dashboardItems(steady), [steady]);

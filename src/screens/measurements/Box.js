@@ -1,14 +1,14 @@
 import { memo, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import AppText from '../../components/AppText';
 import { corners, faces, palette, space, typeScale } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { directionProps } from '../../services/device/direction';
 import { showField } from '../../utils/showMeasurements';
 
 /** A real text input, for paste and screen readers, that never brings up the phone's keyboard. */
 function Box({ field, value = '', problem, isActive, onChange, onEnter }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const input = useRef(null);
   const label = showField(t, field);
 

@@ -1,5 +1,4 @@
-import { Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Caution from '../../components/Caution';
@@ -8,6 +7,7 @@ import { layout } from '../../components/layout';
 import QuietButton from '../../components/QuietButton';
 import Touch from '../../components/Touch';
 import { corners, palette, space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { GRID_COLUMNS } from '../../rules/garments';
 import { doubtAbout } from '../../rules/measurements';
 import { inRowsOf } from '../../utils/collections';
@@ -15,8 +15,17 @@ import { showField } from '../../utils/showMeasurements';
 import Box from './Box';
 
 /** What there is to say about one box, directly under its row. */
-function Remark({ field, control: { value, problem, refusal, onChange }, unit, saved, isActive }) {
-  const { t } = useTranslation();
+const Remark = memo(function Remark({
+  field,
+  value,
+  problem,
+  refusal,
+  onChange,
+  unit,
+  saved,
+  isActive,
+}) {
+  const { t } = useWords();
   const label = showField(t, field);
   if (problem) {
     const { fraction } = problem.details;
@@ -37,11 +46,11 @@ function Remark({ field, control: { value, problem, refusal, onChange }, unit, s
   return doubt ? (
     <Caution>{t(`measurements.${doubt.code}`, { label, last: doubt.last })}</Caution>
   ) : null;
-}
+});
 
 /** The grid of a form's `values`. `onMore` adds a last cell that shows the other fields. */
 export default function Boxes({ form, fields, saved, keypad, onMore }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const whole = form.field('values');
   const control = (field) => form.field(`values.${field}`);
   const blanks = Array(
@@ -84,7 +93,7 @@ export default function Boxes({ form, fields, saved, keypad, onMore }) {
               <Remark
                 key={field}
                 field={field}
-                control={control(field)}
+                {...control(field)}
                 unit={form.values.unit}
                 saved={saved}
                 isActive={field === keypad.active}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import FormLoader from '../../components/form/FormLoader';
 import { COMMON_FIELDS } from '../../constants/garments';
 import { palette } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { typedFromSet } from '../../rules/measurements';
 import { listGarmentTypes } from '../../services/register/garmentTypes';
@@ -28,7 +28,7 @@ async function getForCorrecting(sql, id) {
 }
 
 function CorrectionForm({ order, garment }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const form = useForm({
     initial: { ...typedFromSet(order.measurementSnapshot), styles: order.styles },
@@ -45,7 +45,7 @@ function CorrectionForm({ order, garment }) {
 
 /** Corrects one order's own copy of the measurements. */
 export default function CorrectionScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <FormLoader
       title={t('measurements.title')}

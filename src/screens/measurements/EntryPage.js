@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import FormPage from '../../components/form/FormPage';
 import TextField from '../../components/form/TextField';
 import StyleChips from '../../components/measurements/StyleChips';
 import { COMMON_FIELDS } from '../../constants/garments';
+import { useWords } from '../../context/WordsContext';
 import { fieldsShown } from '../../rules/garments';
 import Boxes from './Boxes';
 import Keypad from './Keypad';
@@ -14,7 +14,7 @@ import { useKeypad } from './useKeypad';
  * the `fields` and `styleSet`, `saved` is last time's set, and `top` stands over the boxes.
  */
 export default function EntryPage({ form, garment, saved, top, children, ...pageProps }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { unit, values } = form.values;
   // A box that has held a number stays, also while it is being emptied.
   const [opened, setOpened] = useState([]);

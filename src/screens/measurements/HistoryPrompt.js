@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import MeasurementGrid from '../../components/measurements/MeasurementGrid';
@@ -6,6 +5,7 @@ import Prompt from '../../components/Prompt';
 import QuietButton from '../../components/QuietButton';
 import { palette, space } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { useLookup } from '../../hooks/useLookup';
 import { changedFields } from '../../rules/measurements';
 import { listVersions } from '../../services/register/measurementSets';
@@ -15,7 +15,7 @@ import { showDay } from '../../utils/show';
 import { showField, showValueOf } from '../../utils/showMeasurements';
 
 function Version({ version, newer, onUse }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useToday();
   const changes = changedFields(version, newer).map((field) =>
     t('timeline.changedFrom', {
@@ -54,7 +54,7 @@ function Version({ version, newer, onUse }) {
 
 /** A set's earlier versions. One that is brought back goes into the boxes, and is saved from there. */
 export default function HistoryPrompt({ set, onUse, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const versions = useLookup(listVersions, set.id).data;
   return (
     <Prompt

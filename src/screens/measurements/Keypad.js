@@ -1,11 +1,11 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { layout } from '../../components/layout';
 import Touch from '../../components/Touch';
 import { corners, palette, space, TOUCH_TARGET } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { FRACTION_KEYS } from '../../rules/keypad';
 import { directionProps } from '../../services/device/direction';
 
@@ -40,7 +40,7 @@ function Key({ value, label = value, tinted, disabled, onKey, style, children })
 
 /** The app's own keys, in the same places in both languages. `save` takes the last corner. */
 function Keypad({ unit, onKey, save }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <View {...directionProps('ltr', styles.column)}>
       <View style={styles.row}>

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import DeleteButton from '../../components/DeleteButton';
 import FormLoader from '../../components/form/FormLoader';
-import GarmentChips from '../../components/form/GarmentChips';
 import { layout } from '../../components/layout';
-import Prompt from '../../components/Prompt';
 import QuietButton from '../../components/QuietButton';
 import { palette } from '../../constants/theme';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { findGarment, withLayout } from '../../rules/garments';
 import { bodyFrom, chosenSet, typedFromSet, UNITS } from '../../rules/measurements';
 import { isBlank } from '../../rules/text';
@@ -20,6 +19,7 @@ import { deleteMeasurementSet, listMeasurementSets } from '../../services/regist
 import { showGarment, showMoment } from '../../utils/show';
 import EntryPage from './EntryPage';
 import GarmentStep from './GarmentStep';
+import GarmentSwitch from './GarmentSwitch';
 import HistoryPrompt from './HistoryPrompt';
 import UnitPrompt from './UnitPrompt';
 import { useMeasuring } from './useMeasuring';
@@ -31,15 +31,17 @@ async function getForMeasuring(sql, customerId) {
 }
 
 function MeasurementsForm({ customer, sets, garmentTypes }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const today = useToday();
   const measuring = useMeasuring({ customer, sets, garmentTypes });
   const { form, set } = measuring;
   const { garment: name, unit, values } = form.values;
-  const [dialog, setDialog] = useState(null);
-  const [nextGarment, setNextGarment] = useState(null);
-  const close = () => setDialog(null);
+  const [isHistoryOpen, setHistoryOpen] = useState(false);
+  const openHistory = useCallback(() => setHistoryOpen(true), []);
+  const changeUnit = useStableCallback(() =>
+    measuring.chooseUnit(UNITS.find((other) => other !== unit)),
+  );
   const offered = garmentTypes.filter(({ id, isRemoved }) => !isRemoved || chosenSet(sets, id));
 
   if (!name) {
@@ -55,45 +57,33 @@ function MeasurementsForm({ customer, sets, garmentTypes }) {
     );
   }
 
-  function switchTo(garment, keepsTyped) {
-    setNextGarment(null);
-    measuring.chooseGarment(garment, keepsTyped);
-  }
-
-  function pickGarment(garment) {
-    close();
-    if (garment === showGarment(i18n.language, name)) return;
-    if (measuring.hasUnsavedNumbers) setNextGarment(garment);
-    else switchTo(garment);
-  }
-
   const garment = findGarment(garmentTypes, name) ?? withLayout();
   const body = set
     ? []
     : Object.entries(bodyFrom(sets, garment.fields, unit)).filter(([field]) =>
         isBlank(values[field] ?? ''),
       );
-  const otherUnit = UNITS.find((other) => other !== unit);
   const history = {
     icon: 'time-outline',
     label: t('measurements.history'),
-    onPress: () => setDialog('history'),
+    onPress: openHistory,
   };
 
   const top = (
     <>
       <View style={layout.ends}>
-        <QuietButton
-          icon="chevron-down"
-          label={showGarment(i18n.language, name)}
-          name={`${t('order.garment')}: ${showGarment(i18n.language, name)}`}
-          onPress={() => setDialog('garment')}
+        <GarmentSwitch
+          name={name}
+          types={offered}
+          sets={sets}
+          hasUnsavedNumbers={measuring.hasUnsavedNumbers}
+          onSwitch={measuring.chooseGarment}
         />
         <QuietButton
           icon="swap-horizontal"
           label={t(`units.${unit}`)}
           name={`${t('measurements.unit')}: ${t(`units.${unit}`)}`}
-          onPress={() => measuring.chooseUnit(otherUnit)}
+          onPress={changeUnit}
         />
       </View>
       {body.length > 0 && (
@@ -123,7 +113,7 @@ function MeasurementsForm({ customer, sets, garmentTypes }) {
             {t('measurements.lastUpdated', { moment: showMoment(t, set.updatedAt, today) })}
           </AppText>
           <DeleteButton
-            title={t('measurements.deleteQuestion', { garment: showGarment(i18n.language, name) })}
+            title={t('measurements.deleteQuestion', { garment: showGarment(language, name) })}
             consequence={t('measurements.deleteText')}
             onDelete={() =>
               form.finish((tx) => deleteMeasurementSet(tx, set.id), navigation.goBack)
@@ -131,42 +121,15 @@ function MeasurementsForm({ customer, sets, garmentTypes }) {
           />
         </>
       )}
-      {dialog === 'garment' && (
-        <Prompt title={t('order.garment')} onCancel={close}>
-          <GarmentChips
-            types={offered}
-            typed={garment.id ? name : ''}
-            atFirst={12}
-            onChoose={pickGarment}
-          />
-        </Prompt>
-      )}
-      {dialog === 'history' && (
+      {isHistoryOpen && (
         <HistoryPrompt
           set={set}
-          onClose={close}
+          onClose={() => setHistoryOpen(false)}
           onUse={(version) => {
             form.change({ ...typedFromSet(version), styles: version.styles });
-            close();
+            setHistoryOpen(false);
           }}
         />
-      )}
-      {nextGarment && (
-        <Prompt
-          title={t('measurements.garmentQuestion.title')}
-          text={t('measurements.garmentQuestion.text', { garment: nextGarment })}
-          confirm={{ label: t('form.discard'), danger: true, onPress: () => switchTo(nextGarment) }}
-          onCancel={() => setNextGarment(null)}
-        >
-          {/* Typed numbers never move onto saved ones. */}
-          {!chosenSet(sets, findGarment(garmentTypes, nextGarment).id) && (
-            <QuietButton
-              tinted
-              label={t('measurements.garmentQuestion.keep')}
-              onPress={() => switchTo(nextGarment, true)}
-            />
-          )}
-        </Prompt>
       )}
       {measuring.unitAsked && (
         <UnitPrompt form={form} unit={measuring.unitAsked} onClose={measuring.closeUnitQuestion} />
@@ -176,7 +139,7 @@ function MeasurementsForm({ customer, sets, garmentTypes }) {
 }
 
 export default function MeasurementsScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <FormLoader
       title={t('measurements.title')}

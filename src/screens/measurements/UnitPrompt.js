@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import Prompt from '../../components/Prompt';
 import QuietButton from '../../components/QuietButton';
+import { useWords } from '../../context/WordsContext';
 import { convertTyped } from '../../rules/measurements';
 
 /** Asks what a change of unit does to the numbers that are there. */
 export default function UnitPrompt({ form, unit, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
 
   function answer(changes) {
     form.change(changes);

@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRegister } from '../../context/RegisterContext';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { findGarment } from '../../rules/garments';
 import { chosenSet, convertTyped, typedFromSet } from '../../rules/measurements';
@@ -14,7 +14,7 @@ const hasNumbers = ({ values }) => Object.values(values).some((text) => !isBlank
 /** The form of a customer's measurements, and the changes of garment and unit within it. */
 export function useMeasuring({ customer, sets, garmentTypes }) {
   const navigation = useNavigation();
-  const { i18n } = useTranslation();
+  const { language } = useWords();
   const { garment: asked = '', forLine } = useRoute().params;
   const { shop } = useRegister();
   const [chosenUnit, setChosenUnit] = useState(null);
@@ -28,7 +28,7 @@ export function useMeasuring({ customer, sets, garmentTypes }) {
 
   function handBack(garmentTypeId, garment) {
     const picked = { [`lines.${forLine}.measurements`]: garmentTypeId };
-    if (!asked) picked[`lines.${forLine}.garment`] = showGarment(i18n.language, garment);
+    if (!asked) picked[`lines.${forLine}.garment`] = showGarment(language, garment);
     navigation.popTo('OrderForm', { picked }, { merge: true });
   }
 

@@ -1,11 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import ActionRow from '../../components/ActionRow';
 import JobPrompt from '../../components/backup/JobPrompt';
 import Caution from '../../components/Caution';
 import Prompt from '../../components/Prompt';
 import { useRegister } from '../../context/RegisterContext';
+import { useWords } from '../../context/WordsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLongJob } from '../../hooks/useLongJob';
 import { makeBackup, noteBackedUp } from '../../services/backup/backUp';
@@ -13,7 +13,7 @@ import { shareFile } from '../../services/device/share';
 
 /** The share sheet never says whether a file was sent, so the tailor is asked. */
 export default function BackUpRow() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register } = useRegister();
   const queryClient = useQueryClient();
   const { attempt } = useAttempt();

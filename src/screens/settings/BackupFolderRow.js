@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import ActionRow from '../../components/ActionRow';
 import JobPrompt from '../../components/backup/JobPrompt';
 import QuietButton from '../../components/QuietButton';
 import { useRegister } from '../../context/RegisterContext';
 import { useBackupFolder } from '../../context/UpkeepContext';
+import { useWords } from '../../context/WordsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLongJob } from '../../hooks/useLongJob';
 import { adoptBackupFolder, forgetBackupFolder } from '../../services/backup/folderBackups';
@@ -25,7 +25,7 @@ function hintFor(t, folder) {
 }
 
 export default function BackupFolderRow() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register } = useRegister();
   const { folder, refreshFolder } = useBackupFolder();
   const queryClient = useQueryClient();

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import ActionRow from '../../components/ActionRow';
 import RestorePrompt from '../../components/backup/RestorePrompt';
 import Card from '../../components/Card';
+import { useWords } from '../../context/WordsContext';
 import { useRestore } from '../../hooks/useRestore';
 import BackupFolderRow from './BackupFolderRow';
 import BackUpRow from './BackUpRow';
 
 export default function BackupRows() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const restore = useRestore();
   return (

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import FormPage from '../../components/form/FormPage';
 import TextField from '../../components/form/TextField';
 import Loaded from '../../components/Loaded';
 import { palette } from '../../constants/theme';
 import { useSendQueued } from '../../context/OutboxContext';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { useLookup } from '../../hooks/useLookup';
 import { listSupportMessages, queueSupportMessage } from '../../services/register/supportMessages';
@@ -14,7 +14,7 @@ import SentMessage from './SentMessage';
 
 const BLANK = { body: '', replyPhone: '', details: '' };
 export default function ContactScreen() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const sendQueued = useSendQueued();
   const messages = useLookup(listSupportMessages);
   const form = useForm({

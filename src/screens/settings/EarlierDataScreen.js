@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import EarlierCopies from '../../components/backup/EarlierCopies';
 import Recovery from '../../components/backup/Recovery';
@@ -6,10 +5,11 @@ import RestorePrompt from '../../components/backup/RestorePrompt';
 import { layout } from '../../components/layout';
 import Notice from '../../components/Notice';
 import Page from '../../components/Page';
+import { useWords } from '../../context/WordsContext';
 import { useRestore } from '../../hooks/useRestore';
 
 function Copies() {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const restore = useRestore();
   const none = (
     <Notice icon="time-outline" title={t('backup.noCopies')} hint={t('backup.bringBackHint')} />
@@ -23,7 +23,7 @@ function Copies() {
 }
 
 export default function EarlierDataScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <Page title={t('backup.bringBack')}>
       <ScrollView contentContainerStyle={layout.content}>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -12,6 +11,7 @@ import IconTile from '../../components/IconTile';
 import { layout } from '../../components/layout';
 import QuietButton from '../../components/QuietButton';
 import { FIELD_RANGES, STYLE_SETS } from '../../constants/garments';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { ownField } from '../../rules/garments';
 import { orNull, parseFields } from '../../rules/problems';
@@ -33,7 +33,7 @@ function swapped(fields, first, second) {
 }
 
 function FieldsForm({ garment }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
 
   /** The fields with the one whose name is typed, which may be one that the app knows. */
@@ -89,7 +89,7 @@ function FieldsForm({ garment }) {
   }
 
   return (
-    <FormPage title={showGarment(i18n.language, garment.name)} form={form}>
+    <FormPage title={showGarment(language, garment.name)} form={form}>
       <Field label={t('garments.fields')} problem={problem} refusal={refusal}>
         <Card>{fields.map(renderField)}</Card>
       </Field>
@@ -125,7 +125,7 @@ function FieldsForm({ garment }) {
 
 /** Which fields a garment shows first, in what order, and which styles it offers. */
 export default function GarmentFieldsScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <FormLoader
       title={t('garments.fields')}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import FieldsPrompt from '../../components/form/FieldsPrompt';
@@ -13,6 +12,7 @@ import Page from '../../components/Page';
 import PagedList from '../../components/PagedList';
 import { GARMENT_PRESETS } from '../../constants/garments';
 import { space } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { useFields } from '../../hooks/useFields';
 import { useLookup } from '../../hooks/useLookup';
 import { useWrite } from '../../hooks/useWrite';
@@ -37,7 +37,7 @@ function ownFirst(types) {
 }
 
 function GarmentPrompt({ action, id, name = '', onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const write = useWrite();
   const fields = useFields({ name });
   const isRemoval = action === 'remove';
@@ -50,7 +50,7 @@ function GarmentPrompt({ action, id, name = '', onClose }) {
       hasField={!isRemoval}
       danger={isRemoval}
       label={isRemoval ? label : t('common.save')}
-      save={(typed) => write((tx) => WRITES[action](tx, id, typed, i18n.language))}
+      save={(typed) => write((tx) => WRITES[action](tx, id, typed, language))}
       onClose={onClose}
     >
       {!isRemoval && <TextField label={t('customer.name')} autoFocus {...fields.field('name')} />}
@@ -59,12 +59,12 @@ function GarmentPrompt({ action, id, name = '', onClose }) {
 }
 
 export default function GarmentTypesScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const lookup = useLookup(listGarmentTypes);
   const [asking, setAsking] = useState(null);
 
   function renderItem({ item: { id, name: stored } }) {
-    const name = showGarment(i18n.language, stored);
+    const name = showGarment(language, stored);
     const button = (action, onPress = () => setAsking({ action, id, name })) => ({
       label: `${t(`garments.${action}`)}: ${name}`,
       onPress,

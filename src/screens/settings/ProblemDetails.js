@@ -1,17 +1,17 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Toggle from '../../components/form/Toggle';
 import { palette } from '../../constants/theme';
+import { useWords } from '../../context/WordsContext';
 import { recentErrors } from '../../services/errorLog';
 
 const details = () => `${Constants.expoConfig.version} ${Platform.OS}\n${recentErrors()}`;
 
 /** `value` is the very text that will be sent with the message, or empty. */
 export default function ProblemDetails({ value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!value && !recentErrors()) return null;
   return (
     <>

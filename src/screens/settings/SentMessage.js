@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -8,6 +7,7 @@ import QuietButton from '../../components/QuietButton';
 import { palette } from '../../constants/theme';
 import { useSendQueued } from '../../context/OutboxContext';
 import { useToday } from '../../context/TodayContext';
+import { useWords } from '../../context/WordsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWrite } from '../../hooks/useWrite';
 import { composeMail } from '../../services/device/mail';
@@ -18,7 +18,7 @@ import { showMoment } from '../../utils/show';
 const TONES = { queued: 'pending', sent: 'done', failed: 'late' };
 
 export default function SentMessage({ id, body, replyPhone, status, createdAt }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const today = useToday();
   const write = useWrite();
   const sendQueued = useSendQueued();

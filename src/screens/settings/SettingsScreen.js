@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import ActionRow from '../../components/ActionRow';
 import AppText from '../../components/AppText';
@@ -11,6 +10,7 @@ import Page from '../../components/Page';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { palette } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
+import { useWords } from '../../context/WordsContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useWrite } from '../../hooks/useWrite';
 import { saveShop } from '../../services/register/shop';
@@ -23,7 +23,7 @@ const LINKS = [
 ];
 
 export default function SettingsScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { shop, adoptShop } = useRegister();
   const write = useWrite();
   const { attempt } = useAttempt();

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import EarlierCopies from '../../components/backup/EarlierCopies';
 import RestorePrompt from '../../components/backup/RestorePrompt';
@@ -10,6 +9,7 @@ import QuietButton from '../../components/QuietButton';
 import { LANGUAGE_OPTIONS } from '../../constants/languages';
 import { palette } from '../../constants/theme';
 import { useRegister } from '../../context/RegisterContext';
+import { useWords } from '../../context/WordsContext';
 import { useForm } from '../../hooks/useForm';
 import { useRestore } from '../../hooks/useRestore';
 import { deviceLanguage, switchLanguage } from '../../services/language';
@@ -17,7 +17,7 @@ import { saveShop } from '../../services/register/shop';
 
 /** Both the first-run screen and the Shop profile. */
 export default function ShopFormScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { shop, adoptShop } = useRegister();
   const restore = useRestore();
   const isFirstRun = !shop;

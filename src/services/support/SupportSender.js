@@ -1,5 +1,3 @@
-import axios from 'axios';
-
 const TIMEOUT_MS = 10_000;
 
 export class SupportSender {
@@ -13,7 +11,8 @@ export class SupportSender {
     if (!this.url) return 'queued';
     try {
       const message = { id, body, replyPhone, createdAt: new Date(createdAt).toISOString() };
-      const { request } = await axios.post(this.url, message, {
+      // Loaded here, since most shops never send anything.
+      const { request } = await require('axios').default.post(this.url, message, {
         timeout: this.timeout,
         maxRedirects: 0,
       });

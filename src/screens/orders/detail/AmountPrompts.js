@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/form/ChoiceField';
 import FieldsPrompt from '../../../components/form/FieldsPrompt';
 import TextField from '../../../components/form/TextField';
+import { useWords } from '../../../context/WordsContext';
 import { useFields } from '../../../hooks/useFields';
 import { useUndoableWrite } from '../../../hooks/useUndoableWrite';
 import { parseRupees } from '../../../rules/money';
@@ -10,7 +10,7 @@ import { giveDiscount, giveRefund } from '../../../services/register/orderMoney'
 import { showOrderName, showRupees } from '../../../utils/show';
 
 function AmountPrompt({ order, kind, fields, save, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const writeUndoably = useUndoableWrite();
   const said = ({ amount }) =>
     t(`payment.${kind}Given`, { amount: showRupees(t, orNull(() => parseRupees(amount)) ?? 0) });
@@ -52,7 +52,7 @@ export function DiscountPrompt(props) {
 }
 
 export function RefundPrompt(props) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   // Money that goes back after a delivery is seldom meant to be owed again.
   const fields = useFields({ amount: '', lowersTotal: props.order.status === 'delivered' });
   const options = [true, false].map((value) => ({

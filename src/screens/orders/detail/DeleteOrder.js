@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import DeleteButton from '../../../components/DeleteButton';
 import { useToast } from '../../../context/ToastContext';
+import { useWords } from '../../../context/WordsContext';
 import { useWrite } from '../../../hooks/useWrite';
 import { balanceOf } from '../../../rules/money';
 import { deleteOrder } from '../../../services/register/orderEdits';
 import { showOrderName } from '../../../utils/show';
 
 export default function DeleteOrder({ order }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const write = useWrite();
   const showToast = useToast();

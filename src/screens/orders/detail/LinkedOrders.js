@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -7,11 +6,12 @@ import { layout } from '../../../components/layout';
 import Pill from '../../../components/Pill';
 import Touch from '../../../components/Touch';
 import { palette } from '../../../constants/theme';
+import { useWords } from '../../../context/WordsContext';
 import { showOrderLine } from '../../../utils/show';
 
 /** The other orders of the slip, the order that this one alters, and its own alterations. */
 export default function LinkedOrders({ linked }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   return linked.map((order) => (
     <Touch
@@ -24,7 +24,7 @@ export default function LinkedOrders({ linked }) {
         <AppText variant="caption" color={palette.muted}>
           {t(`order.links.${order.link}`)}
         </AppText>
-        <AppText variant="label">{showOrderLine(t, i18n.language, order)}</AppText>
+        <AppText variant="label">{showOrderLine(t, language, order)}</AppText>
       </View>
       <Pill tone={order.status}>{t(`status.${order.status}`)}</Pill>
     </Touch>

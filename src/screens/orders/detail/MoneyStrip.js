@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Figure from '../../../components/Figure';
 import { layout } from '../../../components/layout';
 import { corners, palette, space } from '../../../constants/theme';
+import { useWords } from '../../../context/WordsContext';
 import { amountsOf, hasPrice } from '../../../rules/money';
 import { showRupees } from '../../../utils/show';
 
 export default function MoneyStrip({ order }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   if (!hasPrice(order)) {
     return (
       <View style={styles.strip}>
@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   cell: {
     flexGrow: 1,
-    padding: space.xs,
+    paddingVertical: space.xs,
     borderRadius: corners.tile,
     backgroundColor: palette.page,
   },

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import DayStrip from '../../../components/orders/DayStrip';
 import Prompt from '../../../components/Prompt';
+import { useWords } from '../../../context/WordsContext';
 import { useFields } from '../../../hooks/useFields';
 import { useWrite } from '../../../hooks/useWrite';
 import { setNewDate } from '../../../services/register/orderEdits';
@@ -8,7 +8,7 @@ import { showOrderName } from '../../../utils/show';
 
 /** A tap on a day saves it. */
 export default function NewDatePrompt({ order, onMoved, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const write = useWrite();
   const fields = useFields({});
   const choose = (day) =>

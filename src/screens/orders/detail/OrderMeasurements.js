@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import Caution from '../../../components/Caution';
 import IconTile from '../../../components/IconTile';
@@ -7,6 +6,7 @@ import MeasurementGrid from '../../../components/measurements/MeasurementGrid';
 import QuietButton from '../../../components/QuietButton';
 import Section from '../../../components/Section';
 import { palette } from '../../../constants/theme';
+import { useWords } from '../../../context/WordsContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useWrite } from '../../../hooks/useWrite';
 import { changedFields } from '../../../rules/measurements';
@@ -14,7 +14,7 @@ import { takeNewMeasurements } from '../../../services/register/orderEdits';
 import { showField, showStyles, showValueOf } from '../../../utils/showMeasurements';
 
 export default function OrderMeasurements({ order }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const write = useWrite();
   const { attempt } = useAttempt();

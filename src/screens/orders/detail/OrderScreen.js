@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import BelowTheFold from '../../../components/BelowTheFold';
 import { layout } from '../../../components/layout';
 import Loaded from '../../../components/Loaded';
 import DeliveryPrompt from '../../../components/orders/DeliveryPrompt';
@@ -10,6 +10,7 @@ import Page from '../../../components/Page';
 import Photo from '../../../components/Photo';
 import QuietButton from '../../../components/QuietButton';
 import Section from '../../../components/Section';
+import { useWords } from '../../../context/WordsContext';
 import { useLookup } from '../../../hooks/useLookup';
 import { EVENTS_AT_A_TIME, getOrderPage } from '../../../services/register/orderPage';
 import { showOrderName, showOrderNo } from '../../../utils/show';
@@ -23,7 +24,7 @@ import StatusActions from './StatusActions';
 import Timeline from './Timeline';
 
 const OrderPayment = ({ order, onClose }) => {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return <PaymentPrompt name={showOrderName(t, order)} orders={[order]} onClose={onClose} />;
 };
 
@@ -38,7 +39,7 @@ const DIALOGS = {
 
 /** What is seldom needed stands below the timeline and the measurements. */
 function RareActions({ order, onAsk }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const navigation = useNavigation();
   const startFrom = (params) => navigation.push('OrderForm', params);
   return (
@@ -78,7 +79,7 @@ function RareActions({ order, onAsk }) {
 }
 
 export default function OrderScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id } = route.params;
   const [latest, setLatest] = useState(EVENTS_AT_A_TIME);
   const lookup = useLookup(getOrderPage, { id, latest });
@@ -106,14 +107,16 @@ export default function OrderScreen({ navigation, route }) {
           <ScrollView contentContainerStyle={layout.content}>
             <OrderSummary order={order} onAsk={setAsking} />
             <Timeline order={order} onEarlier={() => setLatest(latest + 5 * EVENTS_AT_A_TIME)} />
-            <OrderMeasurements order={order} />
-            {order.photoUri && (
-              <Section title={t('photo.reference')}>
-                <Photo name={order.photoUri} label={t('photo.reference')} />
-              </Section>
-            )}
-            <RareActions order={order} onAsk={setAsking} />
-            <DeleteOrder order={order} />
+            <BelowTheFold>
+              <OrderMeasurements order={order} />
+              {order.photoUri && (
+                <Section title={t('photo.reference')}>
+                  <Photo name={order.photoUri} label={t('photo.reference')} />
+                </Section>
+              )}
+              <RareActions order={order} onAsk={setAsking} />
+              <DeleteOrder order={order} />
+            </BelowTheFold>
             {Dialog && (
               <Dialog
                 order={order}

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../../components/layout';
 import MainButton from '../../../components/MainButton';
 import QuietButton from '../../../components/QuietButton';
+import { useWords } from '../../../context/WordsContext';
 import { useStatusMoves } from '../../../hooks/useStatusMoves';
 
 /** The buttons rest just after a tap, since each takes the place of the one that was tapped. */
 export default function StatusActions({ order, onDeliver }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { isHolding: resting, toggle } = useStatusMoves();
   if (order.status === 'pending') {
     return (

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Caution from '../../../components/Caution';
 import FieldsPrompt from '../../../components/form/FieldsPrompt';
 import Pill from '../../../components/Pill';
 import QuietButton from '../../../components/QuietButton';
+import { useWords } from '../../../context/WordsContext';
 import { useFields } from '../../../hooks/useFields';
 import { useLookup } from '../../../hooks/useLookup';
 import { useWrite } from '../../../hooks/useWrite';
@@ -12,7 +12,7 @@ import { sumOf } from '../../../utils/collections';
 import { showOrderNos, showRupees } from '../../../utils/show';
 
 function TakeBackPrompt({ payment, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const write = useWrite();
   const fields = useFields({});
   const parts = useLookup(listReceipt, payment.receiptNo).data;
@@ -36,7 +36,7 @@ function TakeBackPrompt({ payment, onClose }) {
 
 /** For a payment that was entered by mistake. */
 export default function TakeBack({ payment }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [isAsking, setAsking] = useState(false);
   if (payment.isTakenBack) return <Pill tone="late">{t('timeline.takenBack')}</Pill>;
   return (

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
@@ -7,6 +6,7 @@ import QuietButton from '../../../components/QuietButton';
 import Section from '../../../components/Section';
 import { palette, space, tones } from '../../../constants/theme';
 import { useToday } from '../../../context/TodayContext';
+import { useWords } from '../../../context/WordsContext';
 import { showMoment } from '../../../utils/show';
 import TakeBack from './TakeBack';
 import { eventDetails, nextStep } from './timelineWords';
@@ -60,8 +60,8 @@ function Entry({ event, context }) {
 
 /** `onEarlier` shows more, where the order's events do not reach back to its placing. */
 export default function Timeline({ order, onEarlier }) {
-  const { t, i18n } = useTranslation();
-  const context = { t, language: i18n.language, today: useToday(), customers: order.customers };
+  const { t, language } = useWords();
+  const context = { t, language, today: useToday(), customers: order.customers };
   const awaited = nextStep(context, order);
   return (
     <Section title={t('timeline.title')}>

@@ -1,5 +1,4 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import CustomerRow from '../../../components/CustomerRow';
@@ -9,6 +8,7 @@ import Loaded from '../../../components/Loaded';
 import MatchHeading from '../../../components/MatchHeading';
 import QuietButton from '../../../components/QuietButton';
 import { palette, space } from '../../../constants/theme';
+import { useWords } from '../../../context/WordsContext';
 import { useLookup, usePagedLookup } from '../../../hooks/useLookup';
 import { listCustomers } from '../../../services/register/customerLists';
 import { getCustomer } from '../../../services/register/customers';
@@ -16,7 +16,7 @@ import { getCustomer } from '../../../services/register/customers';
 const SHOWN_AT_A_TIME = 4;
 
 function ChosenCustomer({ value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const lookup = useLookup(getCustomer, value, { keepPrevious: false });
   return (
     <View style={[layout.listRow, styles.row, styles.chosen]}>
@@ -38,7 +38,7 @@ function ChosenCustomer({ value, onChange }) {
 }
 
 function CustomerSearch({ problem, refusal, onChange, onNew }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const [searchText, setSearchText] = useState('');
   const found = usePagedLookup(listCustomers, { searchText, size: SHOWN_AT_A_TIME });
   return (

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import ChoiceField from '../../../components/form/ChoiceField';
 import QuietButton from '../../../components/QuietButton';
+import { useWords } from '../../../context/WordsContext';
 import { useLookup } from '../../../hooks/useLookup';
 import { getCustomer, listFamily } from '../../../services/register/customers';
 
@@ -12,7 +12,7 @@ const getWithFamily = async (sql, id) => {
 
 /** Says whom a line is for, where that is not the slip's customer. */
 export function LineCustomer({ id }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const customer = useLookup(getCustomer, id).data;
   return customer ? (
     <AppText variant="label">{t('order.forName', { name: customer.name })}</AppText>
@@ -21,7 +21,7 @@ export function LineCustomer({ id }) {
 
 /** A `value` of null is the slip's own customer. */
 export default function FamilyChoice({ slipCustomerId, value, onChange, onAdd }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const customer = useLookup(getWithFamily, slipCustomerId).data;
   if (!customer) return null;
   const options = [

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/form/ChoiceField';
 import MeasurementGrid from '../../../components/measurements/MeasurementGrid';
 import QuietButton from '../../../components/QuietButton';
+import { useWords } from '../../../context/WordsContext';
 import { showGarment } from '../../../utils/show';
 
 /** Which measurements a line will carry: the copy `kept` with an order, one of the sets, or none. */
 export default function MeasurementChoice({ value, onChange, sets, kept, attached, onMeasure }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const options = [
     ...(kept ? [{ value: 'keep', label: t('order.keepMeasurements') }] : []),
     ...sets.map((set) => ({
       value: set.garmentTypeId,
-      label: t('order.setOf', { garment: showGarment(i18n.language, set.garmentName) }),
+      label: t('order.setOf', { garment: showGarment(language, set.garmentName) }),
     })),
     { value: 'none', label: t('order.none') },
   ];

@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import BelowTheFold from '../../../components/BelowTheFold';
 import Caution from '../../../components/Caution';
 import ChoiceField from '../../../components/form/ChoiceField';
 import DateField from '../../../components/form/DateField';
@@ -13,6 +13,7 @@ import DayStrip from '../../../components/orders/DayStrip';
 import QuietButton from '../../../components/QuietButton';
 import { palette } from '../../../constants/theme';
 import { useToday } from '../../../context/TodayContext';
+import { useWords } from '../../../context/WordsContext';
 import { useForm } from '../../../hooks/useForm';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { parseRupees } from '../../../rules/money';
@@ -28,7 +29,7 @@ import OrderLine from './OrderLine';
 import { blankLine, startingValues } from './startingValues';
 
 function Totals({ values, garmentTypes, edited, save }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const total = orNull(() =>
     sumOf(values.lines, (line) => parseRupees(priceOf(line, garmentTypes))),
   );
@@ -44,14 +45,14 @@ function Totals({ values, garmentTypes, edited, save }) {
         >{`${t('money.total')}: ${showRupees(t, total)}`}</AppText>
         <AppText variant="label">{`${t('money.balance')}: ${balance === null || balance < 0 ? '–' : showRupees(t, balance)}`}</AppText>
       </View>
-      <View style={layout.fill}>{save}</View>
+      <View style={styles.save}>{save}</View>
     </View>
   );
 }
 
 /** What only an order that has been handed over, whole or in part, has to set back. */
 function HandOverFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   return (
     <>
       {form.values.status && (
@@ -69,7 +70,7 @@ function HandOverFields({ form }) {
 }
 
 export default function OrderForm({ title, ...start }) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useWords();
   const navigation = useNavigation();
   const { customerId, picked } = useRoute().params ?? {};
   const today = useToday();
@@ -80,7 +81,7 @@ export default function OrderForm({ title, ...start }) {
     lines: typed.lines.map((line) => ({ ...line, price: priceOf(line, garmentTypes) })),
   });
   const form = useForm({
-    initial: startingValues(start, { customerId, language: i18n.language }),
+    initial: startingValues(start, { customerId, language }),
     save: (tx, typed, answers) =>
       edited ? editOrder(tx, edited.id, typed, answers) : bookSlip(tx, priced(typed)),
     onSaved: (ids) => (edited ? navigation.goBack() : navigation.replace('Order', { id: ids[0] })),
@@ -116,26 +117,34 @@ export default function OrderForm({ title, ...start }) {
     >
       <HandOverFields form={form} />
       <CustomerPicker {...form.field('customerId')} onNew={addCustomer} />
-      {lines.map((line, index) => (
-        <OrderLine
-          key={line.key}
-          form={form}
-          index={index}
-          garmentTypes={garmentTypes}
-          kept={line.altersId ? altered : edited}
-          isEdit={Boolean(edited)}
-          openForm={openForm}
-          onRemove={
-            lines.length > 1 && (() => change({ lines: lines.filter((other) => other !== line) }))
-          }
-        />
-      ))}
-      {!edited && <QuietButton tinted icon="add" label={t('order.addGarment')} onPress={addLine} />}
-      <DayStrip {...form.field('deliveryDate')} />
-      <TextField label={t('order.advancePaid')} kind="whole" {...form.field('advance')} />
-      <DateField label={t('order.orderDate')} {...form.field('orderDate')} value={orderDate}>
-        {orderDate > today && <Caution>{t('order.futureOrderDate')}</Caution>}
-      </DateField>
+      <BelowTheFold unless={values.customerId}>
+        {lines.map((line, index) => (
+          <OrderLine
+            key={line.key}
+            form={form}
+            index={index}
+            garmentTypes={garmentTypes}
+            kept={line.altersId ? altered : edited}
+            isEdit={Boolean(edited)}
+            openForm={openForm}
+            onRemove={
+              lines.length > 1 && (() => change({ lines: lines.filter((other) => other !== line) }))
+            }
+          />
+        ))}
+      </BelowTheFold>
+      <BelowTheFold>
+        {!edited && (
+          <QuietButton tinted icon="add" label={t('order.addGarment')} onPress={addLine} />
+        )}
+        <DayStrip {...form.field('deliveryDate')} />
+        <TextField label={t('order.advancePaid')} kind="whole" {...form.field('advance')} />
+        <DateField label={t('order.orderDate')} {...form.field('orderDate')} value={orderDate}>
+          {orderDate > today && <Caution>{t('order.futureOrderDate')}</Caution>}
+        </DateField>
+      </BelowTheFold>
     </FormPage>
   );
 }
+
+const styles = StyleSheet.create({ save: { width: '40%' } });

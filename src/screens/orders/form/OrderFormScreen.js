@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import FormLoader from '../../../components/form/FormLoader';
+import { useWords } from '../../../context/WordsContext';
 import { sourceSet } from '../../../rules/measurements';
 import { listGarmentChoices } from '../../../services/register/garmentTypes';
 import { listMeasurementSets } from '../../../services/register/measurementSets';
@@ -28,7 +28,7 @@ async function getForOrderForm(sql, { id, altersId, againId, isWholeSlip }) {
 }
 
 export default function OrderFormScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { id, altersId, againId, isWholeSlip } = route.params ?? {};
   const title = t((id && 'order.edit') || (altersId && 'order.alteration') || 'order.new');
   return (

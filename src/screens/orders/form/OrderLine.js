@@ -3,29 +3,29 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Field from '../../../components/form/Field';
-import GarmentChips from '../../../components/form/GarmentChips';
 import PhotoField from '../../../components/form/PhotoField';
 import Stepper from '../../../components/form/Stepper';
 import TextField from '../../../components/form/TextField';
-import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import { layout } from '../../../components/layout';
 import StyleChips from '../../../components/measurements/StyleChips';
 import QuietButton from '../../../components/QuietButton';
-import Touch from '../../../components/Touch';
-import { space } from '../../../constants/theme';
+import { palette, space } from '../../../constants/theme';
 import { useDocumentContext } from '../../../hooks/useDocumentContext';
 import { useLookup } from '../../../hooks/useLookup';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { findGarment } from '../../../rules/garments';
 import { chosenSet } from '../../../rules/measurements';
 import { priceOf } from '../../../rules/orders';
+import { isBlank } from '../../../rules/text';
 import { listMeasurementSets } from '../../../services/register/measurementSets';
 import { dayOf } from '../../../utils/days';
 import { showDay, showGarment } from '../../../utils/show';
 import FamilyChoice, { LineCustomer } from './FamilyChoice';
+import GarmentChoice from './GarmentChoice';
 import MeasurementChoice from './MeasurementChoice';
 
-const GARMENTS_AT_FIRST = 6;
+const NO_STYLES = [];
 
 function measuredLabel({ t, language, today }, attached, garment) {
   if (!attached) return t('measurements.add');
@@ -49,66 +49,29 @@ export default function OrderLine({ form, index, garmentTypes, kept, isEdit, ope
   const sets = useLookup(listMeasurementSets, customerId, { keepPrevious: false }).data;
   const set = chosenSet(sets ?? [], line.measurements, type?.id);
   const attached = line.measurements === 'keep' ? kept?.measurementSnapshot : set;
-  // Open from the start where there is something in it to see.
+  const chosenStyles =
+    line.styles ?? (line.measurements === 'keep' ? kept : set)?.styles ?? NO_STYLES;
+  // Open where there is something in it to see, but Order again keeps the days within reach.
+  const hasOwnNotes = line.notes && (isEdit || form.isDirty);
   const [isOpened, setOpened] = useState(
-    Boolean(line.notes || line.photoUri || line.altersId || form.values.awaitedPhoto),
+    Boolean(hasOwnNotes || line.photoUri || line.altersId || form.values.awaitedPhoto),
   );
   const isOpen = isOpened || Boolean(field('notes').problem);
-  const [isTyping, setTyping] = useState(false);
-  const garment = field('garment');
   const quantity = field('quantity');
   const measure = () =>
     openForm('Measurements', { customerId, garment: line.garment.trim(), forLine: index });
-
-  function typeGarment(text) {
-    setTyping(true);
-    garment.onChange(text);
-  }
-
-  function chooseGarment(name) {
-    setTyping(false);
-    garment.onChange(name);
-  }
-
-  const isChoosing = isTyping || !line.garment || garment.problem;
-  const measured = customerId && sets && (
-    <QuietButton
-      icon={attached ? 'checkmark-circle' : 'resize-outline'}
-      label={measuredLabel(context, attached, line.garment)}
-      onPress={attached ? () => setOpened(!isOpen) : measure}
-    />
-  );
+  const toggleOpen = useStableCallback(() => setOpened(!isOpen));
+  const showMeasurements = useStableCallback(attached ? toggleOpen : measure);
 
   return (
     <Card style={styles.card}>
-      {isChoosing && (
-        <TextField
-          label={t('order.garment')}
-          placeholder={t('order.garmentHint')}
-          {...garment}
-          onChange={typeGarment}
-        >
-          <GarmentChips
-            types={garmentTypes.filter(({ isRemoved }) => !isRemoved)}
-            typed={line.garment}
-            atFirst={GARMENTS_AT_FIRST}
-            onChoose={chooseGarment}
-          />
-        </TextField>
-      )}
-      <View style={layout.ends}>
-        {!isChoosing && (
-          <Touch
-            label={`${t('order.garment')}: ${line.garment}`}
-            onPress={() => setTyping(true)}
-            style={[layout.row, styles.title]}
-          >
-            <AppText variant="strong">{line.garment}</AppText>
-            <Icon name="chevron-down" size={16} />
-          </Touch>
-        )}
-        {measured}
-      </View>
+      <GarmentChoice
+        {...field('garment')}
+        types={garmentTypes}
+        measured={customerId && sets && measuredLabel(context, attached, line.garment)}
+        isMeasured={Boolean(attached)}
+        onMeasured={showMeasurements}
+      />
       {line.customerId && <LineCustomer id={line.customerId} />}
       <View style={styles.amounts}>
         <Field
@@ -127,11 +90,16 @@ export default function OrderLine({ form, index, garmentTypes, kept, isEdit, ope
           value={priceOf(line, garmentTypes)}
         />
       </View>
+      {!isOpen && !isBlank(line.notes) && (
+        <AppText variant="detail" color={palette.muted}>
+          {line.notes}
+        </AppText>
+      )}
       <View style={layout.ends}>
         <QuietButton
           icon={isOpen ? 'chevron-up' : 'chevron-down'}
           label={t('order.details')}
-          onPress={() => setOpened(!isOpen)}
+          onPress={toggleOpen}
         />
         {onRemove && (
           <IconTile icon="trash-outline" label={t('order.removeGarment')} onPress={onRemove} />
@@ -160,7 +128,7 @@ export default function OrderLine({ form, index, garmentTypes, kept, isEdit, ope
           <StyleChips
             styleSet={type?.styleSet ?? 'none'}
             {...field('styles')}
-            value={line.styles ?? (line.measurements === 'keep' ? kept : set)?.styles ?? NO_STYLES}
+            value={chosenStyles}
           />
           <TextField
             label={t('common.notes')}
@@ -168,14 +136,12 @@ export default function OrderLine({ form, index, garmentTypes, kept, isEdit, ope
             kind="notes"
             {...field('notes')}
           />
-          <PhotoField form={form} path={`${path}.photoUri`} label={t('photo.reference')} />
+          <PhotoField {...form.photoField(`${path}.photoUri`)} label={t('photo.reference')} />
         </>
       )}
     </Card>
   );
 }
-
-const NO_STYLES = [];
 
 const styles = StyleSheet.create({
   card: {
@@ -184,7 +150,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
     paddingBottom: space.sm,
   },
-  title: { flexShrink: 1, gap: space.xs },
   amounts: { flexDirection: 'row', gap: space.md },
   quantity: { width: 140 },
 });

@@ -1,14 +1,15 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText';
 import DateField from '../../../components/form/DateField';
 import MainButton from '../../../components/MainButton';
 import Prompt from '../../../components/Prompt';
 import { palette } from '../../../constants/theme';
 import { useRegister } from '../../../context/RegisterContext';
+import { useWords } from '../../../context/WordsContext';
 import { useAttempt } from '../../../hooks/useAttempt';
 import { useDocumentContext } from '../../../hooks/useDocumentContext';
 import { useFields } from '../../../hooks/useFields';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { parseDayRange } from '../../../rules/orders';
 import { exportOrders } from '../../../services/documents/exportPdf';
 import { noteFailure } from '../../../services/errorLog';
@@ -16,7 +17,7 @@ import { shiftDay } from '../../../utils/days';
 import { showProblem } from '../../../utils/show';
 
 function RangePrompt({ problem, today, onExport, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const fields = useFields({ from: shiftDay(today, -30), to: today });
   const [isBusy, setBusy] = useState(false);
 
@@ -48,7 +49,7 @@ function RangePrompt({ problem, today, onExport, onClose }) {
 
 /** Exports every order in `view`, and asks for a range of dates if they are too many for one PDF. */
 export default function ExportButton({ view, isEmpty, hasSoundAlikes }) {
-  const { t } = useTranslation();
+  const { t } = useWords();
   const { register } = useRegister();
   const context = useDocumentContext();
   const { attempt, isBusy } = useAttempt();
@@ -60,6 +61,8 @@ export default function ExportButton({ view, isEmpty, hasSoundAlikes }) {
       if (error.code !== 'pdfTooLong') throw error;
       setTooLong(error);
     });
+
+  const startExport = useStableCallback(() => attempt(exportAll, 'pdfFailed'));
 
   return (
     <>
@@ -73,7 +76,7 @@ export default function ExportButton({ view, isEmpty, hasSoundAlikes }) {
         label={t(isBusy ? 'pdf.working' : 'pdf.export')}
         busy={isBusy}
         disabled={isEmpty}
-        onPress={() => attempt(exportAll, 'pdfFailed')}
+        onPress={startExport}
       />
       {tooLong && (
         <RangePrompt
