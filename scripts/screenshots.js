@@ -7,8 +7,9 @@ const fs = require('node:fs');
 const os = require('node:os');
 const path = require('node:path');
 const { chromium } = require('@playwright/test');
+const { showGarment } = require('../src/utils/show');
 const { browserUser } = require('./drive/browserUser');
-const { wordsIn } = require('./drive/steps');
+const { stepsFor, wordsIn } = require('./drive/steps');
 const { writeSampleBackup } = require('./sampleShop');
 const { serve } = require('./serve');
 
@@ -48,6 +49,22 @@ async function tour(page, language, backup) {
   await user.open(orderNo);
   await user.see(t('timeline.done'));
   await shoot('order');
+  await user.tap(t('common.back'));
+  await user.see(t('pdf.export'));
+  await user.tap(t('common.back'));
+  await user.tap(t('accounts.title'));
+  await shoot('accounts');
+  await user.tap(t('common.back'));
+  await user.tap(t('order.new'));
+  await user.open(/03\d\d \d{7}/);
+  await user.type(t('order.garment'), showGarment(language, 'Shalwar kameez'));
+  await user.choose(showGarment(language, 'Shalwar kameez'));
+  await stepsFor(user, language).chooseDay('tomorrow');
+  await page.mouse.wheel(0, -3000);
+  await shoot('form');
+  await user.tap(t('measurements.add'));
+  for (const key of '41½18¼23¾15¼40') await user.tap(key);
+  await shoot('measurements');
 }
 
 async function main() {

@@ -1,5 +1,5 @@
 import { BODY_FIELDS, FIELD_RANGES } from '../constants/garments';
-import { mapValues } from '../utils/collections';
+import { mapValues, pick } from '../utils/collections';
 import { EIGHTHS, showMeasurement } from '../utils/showMeasurements';
 import { orNull, parseFields, Problem } from './problems';
 import { isBlank, oneOf, parseNotes, plainText } from './text';
@@ -130,20 +130,5 @@ export function sourceSet(sets, { measurementSnapshot: copy, garmentTypeId }) {
   return sets.find(isSource) ?? chosenSet(sets, 'matching', garmentTypeId);
 }
 
-export const snapshotOf = ({
-  garmentTypeId,
-  garmentName,
-  fields,
-  unit,
-  values,
-  notes,
-  updatedAt,
-}) => ({
-  garmentTypeId,
-  garmentName,
-  fields,
-  unit,
-  values,
-  notes,
-  updatedAt,
-});
+export const snapshotOf = (set) =>
+  pick(set, ['garmentTypeId', 'garmentName', 'fields', 'unit', 'values', 'notes', 'updatedAt']);

@@ -19,7 +19,7 @@ export const countBetween = (least, most) => (typed) => {
   return Number(text);
 };
 
-export const parseQuantity = countBetween(1, MAX_QUANTITY);
+const parseQuantity = countBetween(1, MAX_QUANTITY);
 
 function parseDay(typed) {
   if (typed === '') throw new Problem('chooseDay');

@@ -3,7 +3,7 @@ import Caution from '../Caution';
 import Field, { FormContext } from './Field';
 import TextBox from './TextBox';
 
-function TextField({ label, problem, refusal, caution, style, children, ...props }) {
+function TextField({ label, problem, refusal, caution, style, ...props }) {
   const { inputs } = useContext(FormContext);
   const input = useRef(null);
 
@@ -34,7 +34,6 @@ function TextField({ label, problem, refusal, caution, style, children, ...props
         {...props}
       />
       {caution ? <Caution>{caution}</Caution> : null}
-      {children}
     </Field>
   );
 }

@@ -48,7 +48,7 @@ function Shortcuts() {
 export default memo(Shortcuts);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   place: { alignItems: 'center', justifyContent: 'center', maxWidth: 68 },
   main: { flex: 1 },
 });

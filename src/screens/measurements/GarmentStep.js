@@ -24,14 +24,8 @@ export default function GarmentStep({ title, types, unit, onUnit, onChoose, form
         label={t('order.garment')}
         placeholder={t('order.garmentHint')}
         {...fields.field('garment')}
-      >
-        <GarmentChips
-          types={types}
-          typed={fields.values.garment}
-          atFirst={12}
-          onChoose={onChoose}
-        />
-      </TextField>
+      />
+      <GarmentChips types={types} typed={fields.values.garment} atFirst={12} onChoose={onChoose} />
     </FormPage>
   );
 }

@@ -108,9 +108,8 @@ function FieldsForm({ garment }) {
             ))}
         </View>
       </Field>
-      <TextField label={t('garments.ownField')} {...form.field('name')}>
-        <QuietButton tinted icon="add" label={t('garments.addField')} onPress={addNamed} />
-      </TextField>
+      <TextField label={t('garments.ownField')} {...form.field('name')} />
+      <QuietButton tinted icon="add" label={t('garments.addField')} onPress={addNamed} />
       <ChoiceField
         label={t('measurements.styles')}
         options={Object.keys(STYLE_SETS).map((value) => ({

@@ -7,7 +7,7 @@ import { summaryOf } from './summary';
 
 const schemas = {};
 
-export async function expectedSchema(version) {
+async function expectedSchema(version) {
   schemas[version] ??= await schemaOfFormat(version, layoutOf(version).tables);
   return schemas[version];
 }

@@ -4,7 +4,7 @@ import { createDatabase, loadDatabase, readDatabase } from '../device/databaseFi
 import { deleteFile, listFiles } from '../device/files';
 import { connect } from './connection';
 
-export const SCRATCH_FOLDER = 'scratch';
+const SCRATCH_FOLDER = 'scratch';
 
 const inUse = new Set();
 

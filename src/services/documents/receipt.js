@@ -25,7 +25,7 @@ function garmentRow({ t, language }, order, main) {
     order.status !== 'pending' && t(`status.${order.status}`),
   ];
   return row(
-    html`<b dir="ltr">${showOrderNo(order.orderNo)}</b>
+    html`<b dir="ltr">${showOrderNo(order.orderNo)}</b> ·
       ${facts.filter(Boolean).map((fact, index) => html`${index > 0 ? ' · ' : ''}${typedHtml(fact)}`)}`,
     hasPrice(order) ? showRupees(t, order.totalPrice + order.discount) : t('money.noPrice'),
   );

@@ -2,7 +2,7 @@ import { Problem } from '../../rules/problems';
 import { mapValues } from '../../utils/collections';
 
 /** The advance alone: what was paid with the order, and the edits of that. */
-export const ADVANCE = `(SELECT max(0, coalesce(sum(amount), 0)) FROM payment
+const ADVANCE = `(SELECT max(0, coalesce(sum(amount), 0)) FROM payment
   WHERE orderId = orders.id AND NOT isTakenBack AND kind IN ('advance', 'correction'))`;
 
 /** Whole orders, with their customer's name and their `advance`. */

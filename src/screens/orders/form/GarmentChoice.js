@@ -28,19 +28,20 @@ function GarmentChoice({ types, measured, isMeasured, onMeasured, ...garment }) 
   return (
     <>
       {isChoosing && (
-        <TextField
-          label={t('order.garment')}
-          placeholder={t('order.garmentHint')}
-          {...garment}
-          onChange={changeBy(true)}
-        >
+        <>
+          <TextField
+            label={t('order.garment')}
+            placeholder={t('order.garmentHint')}
+            {...garment}
+            onChange={changeBy(true)}
+          />
           <GarmentChips
             types={types.filter(({ isRemoved }) => !isRemoved)}
             typed={garment.value}
             atFirst={GARMENTS_AT_FIRST}
             onChoose={changeBy(false)}
           />
-        </TextField>
+        </>
       )}
       <View style={layout.ends}>
         {!isChoosing && (
