@@ -1,7 +1,10 @@
 import { palette } from '../constants/theme';
 import AppText from './AppText';
 
-const LONG_TITLE = 24;
+function sizeFor({ length }) {
+  if (length > 24) return 'label';
+  return length > 18 ? 'heading' : 'title';
+}
 
 /** A long name is set smaller, so that the band does not take the screen. */
 export default function BandTitle({ children, ...props }) {
@@ -9,7 +12,7 @@ export default function BandTitle({ children, ...props }) {
     <AppText
       role="heading"
       aria-level={1}
-      variant={children.length > LONG_TITLE ? 'label' : 'title'}
+      variant={sizeFor(children)}
       color={palette.onBrand}
       {...props}
     >
