@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo, useRef } from 'react';
+import { createContext, memo, useCallback, useMemo, useRef } from 'react';
 import OrderRow from '../../components/orders/OrderRow';
 import PagedList from '../../components/PagedList';
 import { useWords } from '../../context/WordsContext';
@@ -16,12 +16,14 @@ import WeekBars from './WeekBars';
 
 const typeOf = (item) => item.type;
 
-/** The counts come from `dashboard` and change at once. The rows come from `steady`, and wait. */
-function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeliver }) {
+// What a tap changes goes past the list, which then has nothing to render or measure.
+const Live = createContext(null);
+const live = (render) => <Live.Consumer>{render}</Live.Consumer>;
+
+const SteadyList = memo(function SteadyList({ steady, limits, onLimits, onToggle, onDeliver }) {
   const navigation = useNavigation();
   const { t } = useWords();
   const list = useRef(null);
-  const { counts } = dashboard;
   const items = useMemo(() => dashboardItems(steady), [steady]);
   const open = useCallback((id) => navigation.navigate('Order', { id }), [navigation]);
 
@@ -34,7 +36,7 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
     const setLimit = (limit) => onLimits({ ...limits, [section]: limit });
     switch (type) {
       case 'order':
-        return (
+        return live(({ moved }) => (
           <OrderRow
             {...order}
             movedTo={moved[order.id]}
@@ -43,15 +45,15 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
             onToggle={onToggle}
             onDeliver={order.section === 'ready' ? onDeliver : undefined}
           />
-        );
+        ));
       case 'counts':
-        return (
+        return live(({ counts }) => (
           <CountCards
             customers={counts.customers}
             pending={counts.pending}
             completed={counts.completed}
           />
-        );
+        ));
       case 'overdueAlert':
         return (
           <AlertLine
@@ -79,12 +81,12 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
           <AlertLine
             tone="delivered"
             icon="wallet-outline"
-            text={`${t('accounts.owed')}: ${showRupees(t, counts.owedAfterDelivery)}`}
+            text={`${t('accounts.owed')}: ${showRupees(t, steady.counts.owedAfterDelivery)}`}
             onPress={() => navigation.navigate('Accounts')}
           />
         );
       case 'heading':
-        return <ListHeading section={section} counts={counts} />;
+        return live(({ counts }) => <ListHeading section={section} counts={counts} />);
       case 'more':
         return (
           <MoreRows
@@ -98,14 +100,21 @@ function WorkList({ dashboard, steady, moved, limits, onLimits, onToggle, onDeli
           />
         );
       case 'week':
-        return <WeekBars week={dashboard.week} />;
-
+        return live(({ week }) => <WeekBars week={week} />);
       default:
         return <DayState state={type} />;
     }
   }
 
   return <PagedList ref={list} data={items} getItemType={typeOf} renderItem={renderItem} />;
-}
+});
 
-export default memo(WorkList);
+/** The counts come from `dashboard` and change at once. The rows come from `steady`, and wait. */
+export default function WorkList({ dashboard: { counts, week }, moved, ...props }) {
+  const value = useMemo(() => ({ counts, week, moved }), [counts, week, moved]);
+  return (
+    <Live value={value}>
+      <SteadyList {...props} />
+    </Live>
+  );
+}
