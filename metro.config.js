@@ -9,6 +9,9 @@ config.cacheVersion = JSON.stringify([
   process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 ]);
 
+// Metro would use only one core of two.
+config.maxWorkers = require('node:os').availableParallelism();
+
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

@@ -1,7 +1,8 @@
 const fs = require('node:fs');
 const path = require('node:path');
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell opens no window for each test, which halves their time.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** CHROMIUM_PATH, or a browser on PATH, or undefined for the one that Playwright installs. */
 const findChromium = () =>
