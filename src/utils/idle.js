@@ -1,7 +1,19 @@
+const PAUSE_MS = 3000;
+
 let restart = () => {};
+let activeAt = -Infinity;
 
 /** Call on each touch and key. */
-export const noteActivity = () => restart();
+export function noteActivity() {
+  activeAt = performance.now();
+  restart();
+}
+
+/** An idle-time job awaits this between its steps, and so stands aside while the tailor works. */
+export async function untilPause() {
+  while (performance.now() - activeAt < PAUSE_MS)
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS / 10));
+}
 
 /** Runs `task` once nothing has happened for `afterMs`, and again every `againMs` while that lasts. */
 export function whenIdle(task, { afterMs, againMs }) {

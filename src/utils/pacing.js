@@ -8,7 +8,7 @@ export function paced(onProgress = () => {}) {
   let since = performance.now();
   return async (done) => {
     if (performance.now() - since < LONGEST_RUN_MS) return;
-    onProgress(done);
+    await onProgress(done);
     await new Promise((resolve) => setTimeout(resolve));
     since = performance.now();
   };

@@ -38,11 +38,11 @@ export async function keepCopy(register, reason, onProgress) {
   for (const card of outdated(await listCards())) await deleteCopy(card);
 }
 
-export async function keepDailyCopy(register) {
+export async function keepDailyCopy(register, onProgress) {
   const current = await register.query(summaryOf);
   const last = (await listCards()).find((card) => card.reason === 'daily')?.summary;
   const isFresh =
     last &&
     (holdsSameWork(last, current) || Math.abs(register.now() - last.createdAt) < REFRESH_MS);
-  if (!isFresh) await keepCopy(register, 'daily');
+  if (!isFresh) await keepCopy(register, 'daily', onProgress);
 }

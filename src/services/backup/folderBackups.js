@@ -73,14 +73,14 @@ function isDue(last, current, now) {
   return !holdsSameWork(last, current) && days >= (last.size > WEEKLY_ABOVE_BYTES ? 7 : 1);
 }
 
-export async function backUpToFolderIfDue(register) {
+export async function backUpToFolderIfDue(register, onProgress) {
   const folder = await getBackupFolder();
   if (!folder) return;
   if (folder.last && !isDue(folder.last, await register.query(summaryOf), register.now())) return;
   try {
     // A card that has been taken out is found before any work is done for it.
     await requireOutsideFolder(folder.uri);
-    await backUpTo(register, folder);
+    await backUpTo(register, folder, onProgress);
   } catch (error) {
     await storeFolder({ ...folder, hasFailed: true });
     throw error;

@@ -1,3 +1,4 @@
+import { untilPause } from '../../utils/idle';
 import { sweepScratch } from '../database/scratch';
 import { copyFile, deleteFile, listFiles, sourceAt } from '../device/files';
 import { noteFailure } from '../errorLog';
@@ -47,7 +48,9 @@ export function createUpkeep(register) {
       firstJobs = [];
       const problems = [];
       for (const job of jobs) {
-        await job(register).catch((error) => problems.push(noteFailure(error, 'backupFailed')));
+        await job(register, untilPause).catch((error) =>
+          problems.push(noteFailure(error, 'backupFailed')),
+        );
       }
       return problems;
     });
