@@ -61,7 +61,7 @@ async function writeBackupOf({ out, ...registerOptions }, fill) {
   try {
     await register.hold((sql) => sql.exec('PRAGMA cache_size = -500000'));
     await fill(register);
-    fs.copyFileSync(pathOf((await makeBackup(register)).place), out);
+    fs.cpSync(pathOf((await makeBackup(register)).place), out);
   } finally {
     await register.close();
     fs.rmSync(root, { recursive: true });
