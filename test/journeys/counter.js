@@ -82,6 +82,14 @@ export const counterJourneys = {
     );
   },
 
+  async 'a rarely used garment is still offered once its whole name is typed'(user) {
+    await shopWithCustomer(user);
+    await user.tap('New order');
+    await user.type('Garment', 'waistcoat');
+    await user.choose('Waistcoat');
+    await user.seeButton('Garment: Waistcoat');
+  },
+
   async 'the same as last time takes three taps'(user, expect) {
     await shopWithCustomer(user, withPastOrder);
     const tailor = counting(user);

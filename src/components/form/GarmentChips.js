@@ -13,7 +13,7 @@ export default function GarmentChips({ types, typed, atFirst, onChoose }) {
   const chosen = findGarment(types, typed);
   const matching = chosen || typed === typedBefore ? types : garmentsLike(types, typed);
   const options = matching
-    .slice(0, limit)
+    .filter((type, index) => index < limit || type === chosen)
     .map(({ name }) => showGarment(language, name))
     .map((label) => ({ value: label, label }));
   return (
@@ -26,7 +26,7 @@ export default function GarmentChips({ types, typed, atFirst, onChoose }) {
           onChange={onChoose}
         />
       )}
-      {matching.length > limit && (
+      {matching.length > options.length && (
         <QuietButton
           icon="chevron-down"
           label={t('common.more')}
