@@ -70,6 +70,7 @@ async function snapshot(register, { isFull, onProgress }) {
 
 /** Resolves to the `parts` that were written, and to how many photos are whole. */
 async function pack({ copy, layout, photos }, write, onProgress) {
+  await onProgress(0);
   const records = await copy.openReader();
   const parts = [{ offset: 0, size: records.size }];
   const duringRecords = during(onProgress, 0, photos.length > 0 ? 0.2 : 1);

@@ -29,5 +29,6 @@ export async function isSound(connection, onProgress = () => {}) {
     );
     if (verdict !== 'ok') return false;
   }
+  await onProgress(1);
   return !(await connection.query(hasBrokenKey));
 }
