@@ -133,12 +133,8 @@ test('a copy is made once the app is left alone', async ({ user, page }) => {
   await user.see('No copies yet');
   await user.tap('Back');
   await page.clock.fastForward(11_000);
-  await expect(async () => {
-    await user.tap('Bring back earlier data');
-    await expect(user.text(/Customers: 2\sOrders: 2/))
-      .toBeVisible({ timeout: 1000 })
-      .finally(() => user.tap('Back'));
-  }).toPass();
+  await user.tap('Bring back earlier data');
+  await user.see(/Customers: 2\sOrders: 2/);
 });
 
 test("a start waits for the last page's SQLite to let go of the files", async ({

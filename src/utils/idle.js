@@ -1,3 +1,5 @@
+import { isAppInFront, rest } from './rests';
+
 const PAUSE_MS = 3000;
 
 let restart = () => {};
@@ -9,10 +11,11 @@ export function noteActivity() {
   restart();
 }
 
-/** An idle-time job awaits this between its steps, and so stands aside while the tailor works. */
-export async function untilPause() {
-  while (performance.now() - activeAt < PAUSE_MS)
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS / 10));
+const isTailorWorking = () => isAppInFront() && performance.now() - activeAt < PAUSE_MS;
+
+/** An idle-time job awaits this between its steps, and so stands aside unless it `isUrgent()`. */
+export async function untilPause(isUrgent) {
+  while (isTailorWorking() && !isUrgent()) await rest(PAUSE_MS / 10);
 }
 
 /** Runs `task` once nothing has happened for `afterMs`, and again every `againMs` while that lasts. */

@@ -1,3 +1,5 @@
+import { rest } from './rests';
+
 const LONGEST_RUN_MS = 12;
 
 /**
@@ -9,7 +11,7 @@ export function paced(onProgress = () => {}) {
   return async (done) => {
     if (performance.now() - since < LONGEST_RUN_MS) return;
     await onProgress(done);
-    await new Promise((resolve) => setTimeout(resolve));
+    await rest(0);
     since = performance.now();
   };
 }

@@ -9,7 +9,8 @@ import { stepsFor } from '../../scripts/drive/steps';
 import { sqliteProbe } from '../../scripts/node/expoSqlite';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
 import { pathOf } from '../../scripts/node/restoreFrom';
-import { keepCopy } from '../../src/services/backup/earlierCopies';
+import { keepCopy, listEarlierCopies } from '../../src/services/backup/earlierCopies';
+import { inTurn } from '../../src/services/backup/turns';
 import { saveShop } from '../../src/services/register/shop';
 import { shopWithOrder, startShop } from '../journeys/shops';
 import { failStatements } from '../support/fullDisk';
@@ -84,6 +85,16 @@ test('a picked folder gets a backup at once, and a lost one brings the reminder 
   await user.tap(REMINDER);
   await user.see(/Put the card back/);
   tomorrow.mockRestore();
+});
+
+test("leaving the app makes the day's copy, though Android then fires no timer", async () => {
+  await shopWithOldWork();
+  await user.seeButton(REMINDER);
+  const stoppedTimers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => {});
+  act(() => setAppState('background'));
+  const copies = await inTurn(listEarlierCopies);
+  stoppedTimers.mockRestore();
+  expect(copies).toMatchObject([{ reason: 'daily', summary: { customers: 2 } }]);
 });
 
 test('restoring an Urdu shop restarts once, into right-to-left, with no copy on the UI thread', async () => {

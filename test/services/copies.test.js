@@ -23,6 +23,7 @@ import { storeDraft } from '../../src/services/register/drafts';
 import { addPhoto } from '../../src/services/register/photos';
 import { openRegister } from '../../src/services/upgrade';
 import { dayOf } from '../../src/utils/days';
+import { noteActivity } from '../../src/utils/idle';
 import { newPhone } from '../support/setUp';
 import { openShop, shopWithWork, storePhoto } from '../support/shop';
 
@@ -231,4 +232,13 @@ test('whichever page of the register is zeroed, a whole one is reached and the d
     await register.close();
   }
   expect([...ways].sort()).toEqual(['mended', 'registerDamaged']);
+});
+
+test('an automatic copy that stands aside for touches holds up no backup', async () => {
+  const shop = await shopWithWork();
+  noteActivity();
+  const touching = setInterval(noteActivity, 50);
+  await Promise.all([createUpkeep(shop.register)(), makeBackup(shop.register)]);
+  clearInterval(touching);
+  expect(customersIn(await listEarlierCopies())).toEqual([1]);
 });

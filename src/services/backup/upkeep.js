@@ -8,7 +8,7 @@ import { checkBackup } from './checkBackup';
 import { shelveCopy, sweepShelf } from './copyShelf';
 import { keepDailyCopy } from './earlierCopies';
 import { backUpToFolderIfDue } from './folderBackups';
-import { inTurn } from './turns';
+import { inTurn, isTurnAwaited } from './turns';
 
 /** Where format 1 kept what its last restore replaced. */
 const REPLACED_FOLDER = 'replaced';
@@ -48,7 +48,7 @@ export function createUpkeep(register) {
       firstJobs = [];
       const problems = [];
       for (const job of jobs) {
-        await job(register, untilPause).catch((error) =>
+        await job(register, () => untilPause(isTurnAwaited)).catch((error) =>
           problems.push(noteFailure(error, 'backupFailed')),
         );
       }
