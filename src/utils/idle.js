@@ -1,6 +1,6 @@
 import { isAppInFront, rest } from './rests';
 
-const PAUSE_MS = 3000;
+export const PAUSE_MS = 3000;
 
 let restart = () => {};
 let activeAt = -Infinity;
