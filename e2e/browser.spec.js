@@ -1,9 +1,9 @@
-import fs from 'node:fs';
 import { browserUser } from '../scripts/drive/browserUser';
 import { stepsFor } from '../scripts/drive/steps';
 import { dumpRegister } from '../scripts/faults/audit';
 import { restoreFrom } from '../scripts/node/restoreFrom';
 import { openRegister } from '../src/services/upgrade';
+import { messagesIn } from '../support-server/inbox';
 import { startShop } from '../test/journeys/shops';
 import { expect, test } from './fixtures';
 import { due, openShop, scrollBy, TODAY } from './shops';
@@ -141,11 +141,7 @@ test('a message that is redirected to an ordinary page is not called sent, and g
     await page.clock.fastForward(31_000);
     await expect(user.text('Sent')).toBeVisible({ timeout: 500 });
   }).toPass();
-  expect(
-    fs
-      .readdirSync(INBOX)
-      .some((name) => fs.readFileSync(`${INBOX}/${name}`, 'utf8').includes('Redirected')),
-  ).toBe(true);
+  expect(messagesIn(INBOX).map(({ body }) => body)).toContain('Redirected');
 });
 
 test('rows draw thumbnails, and let go of their addresses', async ({ user, page }) => {

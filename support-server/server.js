@@ -1,7 +1,5 @@
-const fs = require('node:fs/promises');
 const http = require('node:http');
-const path = require('node:path');
-const { randomUUID } = require('node:crypto');
+const { storeOnce } = require('./inbox');
 
 const MAX_BYTES = 16 * 1024;
 
@@ -36,19 +34,6 @@ function parseMessage(text) {
     return isMessage(message) ? message : null;
   } catch {
     return null;
-  }
-}
-
-/** Linking a finished file never replaces an earlier one, and never leaves half a message. */
-async function storeOnce(folder, message) {
-  const unfinished = path.join(folder, `.${randomUUID()}`);
-  try {
-    await fs.writeFile(unfinished, JSON.stringify(message), { flush: true, mode: 0o600 });
-    await fs.link(unfinished, path.join(folder, `${message.id}.json`));
-  } catch (error) {
-    if (error.code !== 'EEXIST') throw error;
-  } finally {
-    await fs.rm(unfinished, { force: true });
   }
 }
 

@@ -3,6 +3,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
+import { messagesIn } from '../../support-server/inbox';
 import { createSupportServer } from '../../support-server/server';
 
 let server = null;
@@ -10,8 +11,7 @@ let isOnline = true;
 
 const inbox = () => phoneStorage.path('inbox');
 
-export const receivedMessages = () =>
-  fs.readdirSync(inbox()).map((name) => JSON.parse(fs.readFileSync(`${inbox()}/${name}`)));
+export const receivedMessages = () => messagesIn(inbox());
 
 export function setOnline(isConnected) {
   isOnline = isConnected;

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import fs from 'node:fs';
 import http from 'node:http';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { phoneStorage } from '../../scripts/node/phoneStorage';
 import {
   listSupportMessages,
@@ -8,6 +9,7 @@ import {
 } from '../../src/services/register/supportMessages';
 import { createOutbox } from '../../src/services/support/outbox';
 import { SupportSender } from '../../src/services/support/SupportSender';
+import { messagesIn } from '../../support-server/inbox';
 import { createSupportServer } from '../../support-server/server';
 import { openShop } from '../support/shop';
 import { StandInSender } from '../support/standInSender';
@@ -108,10 +110,19 @@ describe('the real sender', () => {
 });
 
 describe('the support server', () => {
-  const inbox = () =>
-    fs
-      .readdirSync(phoneStorage.path('cache'))
-      .map((name) => JSON.parse(fs.readFileSync(phoneStorage.path('cache', name))));
+  const files = () => fs.readdirSync(phoneStorage.path('cache'));
+  const inbox = () => messagesIn(phoneStorage.path('cache'));
+
+  test('shows a message whole or not at all, at every moment of storing it', async () => {
+    const sender = new SupportSender(await listen(createSupportServer(phoneStorage.path('cache'))));
+    let status;
+    sender.send(MESSAGE).then((answer) => (status = answer));
+    while (!status) {
+      expect([[], [POSTED]]).toContainEqual(inbox());
+      await nextTurn();
+    }
+    expect([status, inbox()]).toEqual(['sent', [POSTED]]);
+  });
 
   test('stores each id once', async () => {
     const sender = new SupportSender(await listen(createSupportServer(phoneStorage.path('cache'))));
@@ -120,6 +131,7 @@ describe('the support server', () => {
       'sent',
     ]);
     expect(inbox()).toEqual([POSTED]);
+    expect(files()).toEqual(['message-1.json']);
   });
 
   test.each([
@@ -137,6 +149,6 @@ describe('the support server', () => {
       method,
       body: typeof sent === 'object' ? JSON.stringify({ ...POSTED, ...sent }) : sent,
     });
-    expect([response.status, await response.text(), inbox()]).toEqual([status, '', []]);
+    expect([response.status, await response.text(), files()]).toEqual([status, '', []]);
   });
 });
