@@ -16,6 +16,7 @@ import { DIGEST_BYTES, writePart } from '../../src/services/backup/parts';
 import { restoreBackup } from '../../src/services/backup/restore';
 import { FORMAT_VERSION } from '../../src/services/database/migrations';
 import { listFiles } from '../../src/services/device/files';
+import { deleteCustomer } from '../../src/services/register/customers';
 import { addGarmentType } from '../../src/services/register/garmentTypes';
 import {
   listSupportMessages,
@@ -28,6 +29,12 @@ import { newPhone } from '../support/setUp';
 import { openShop, shopWithWork, storePhoto } from '../support/shop';
 
 afterEach(() => jest.restoreAllMocks());
+
+/** A job reports only after it has run for a while, so this makes each of its steps seem long. */
+function reportEveryStep() {
+  let time = 0;
+  return jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
+}
 
 test.each([1, 2, 3, 4])('random shop %d comes back identical on a new phone', async (seed) => {
   const random = seededRandom(seed);
@@ -106,6 +113,22 @@ test('photos that are missing, empty or cut are counted, and do not stop a backu
   ]);
 });
 
+test.each([0, 0.5])(
+  'a customer deleted %d of the way through a backup is whole in it, and their photo then goes',
+  async (share) => {
+    const shop = await shopWithWork();
+    const before = await shop.dump();
+    reportEveryStep();
+    let deleting;
+    const { place, missingPhotos } = await makeBackup(shop.register, (done) =>
+      done >= share ? (deleting ??= shop.write(deleteCustomer, before.customer[0].id)) : null,
+    );
+    expect([missingPhotos, await listFiles(PHOTO_FOLDER)]).toEqual([0, []]);
+    await shop.restore(pathOf(place));
+    expect(await shop.dump()).toEqual(before);
+  },
+);
+
 test('a backup that fails or is cancelled leaves the last good one, and nothing else', async () => {
   const shop = await shopWithWork();
   const file = await shop.backUp();
@@ -115,8 +138,7 @@ test('a backup that fails or is cancelled leaves the last good one, and nothing 
     expect(fs.readFileSync(file).equals(good)).toBe(true);
     expect(await listFiles('scratch')).toEqual([]);
   }
-  let time = 0;
-  const clock = jest.spyOn(performance, 'now').mockImplementation(() => (time += 100));
+  const clock = reportEveryStep();
   const cancelLate = (done) => {
     if (done > 0.7) throw new Error('Cancelled');
   };

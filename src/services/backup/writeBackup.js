@@ -12,7 +12,7 @@ import {
   sourceAt,
   writeInPieces,
 } from '../device/files';
-import { listPhotosInUse } from '../register/photos';
+import { keepingPhotos, listPhotosInUse } from '../register/photos';
 import { areRecordsWhole, isDamage } from './checkRecords';
 import { checkHeader, checkSizes } from './header';
 import { layoutOf } from './layouts';
@@ -110,11 +110,7 @@ export async function verifyWritten(source, parts, onProgress) {
   }
 }
 
-/**
- * Writes the register to `place`, with its photos if `isFull`. Whatever was there stays until the
- * new file has passed Restore's checks. Damage that loses no row is mended on the way.
- */
-export async function writeBackup(register, place, { isFull, onProgress }) {
+async function writeChecked(register, place, { isFull, onProgress }) {
   const take = () => snapshot(register, { isFull, onProgress: during(onProgress, 0, 0.5) });
   const taken = await take().catch((error) =>
     isDamage(error) ? mendRegister(register).then(take) : Promise.reject(error),
@@ -135,3 +131,10 @@ export async function writeBackup(register, place, { isFull, onProgress }) {
     await file.discard();
   }
 }
+
+/**
+ * Writes the register to `place`, with its photos if `isFull`. Whatever was there stays until the
+ * new file has passed Restore's checks. Damage that loses no row is mended on the way.
+ */
+export const writeBackup = (register, place, options) =>
+  keepingPhotos(() => writeChecked(register, place, options));

@@ -23,12 +23,27 @@ export const listPhotosInUse = async (sql) => [
   ...new Set((await sql.all(PHOTOS_IN_USE)).map((row) => row.photoUri)),
 ];
 
+// While a backup is being written, the names of the photos to delete after it.
+let postponed = null;
+
 async function deleteUnlessKept(names) {
-  if (names.length === 0) return;
+  postponed?.push(...names);
+  if (postponed || names.length === 0) return;
   const kept = new Set(await listKeptPhotos());
   for (const name of names) {
     await deleteFile(THUMBNAIL_FOLDER, name);
     if (!kept.has(name)) await deleteFile(PHOTO_FOLDER, name);
+  }
+}
+
+/** Deletes no photo until `task` has ended. A backup still needs those of a record deleted meanwhile. */
+export async function keepingPhotos(task) {
+  const names = (postponed = []);
+  try {
+    return await task();
+  } finally {
+    postponed = null;
+    await deleteUnlessKept(names).catch(console.warn);
   }
 }
 
