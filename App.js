@@ -11,6 +11,7 @@ import TodayProvider from './src/context/TodayContext';
 import UpkeepProvider from './src/context/UpkeepContext';
 import WordsProvider from './src/context/WordsContext';
 import ShopStack from './src/navigation/ShopStack';
+import { readDashboardAhead } from './src/screens/dashboard/DashboardScreen';
 
 const StartFailure = onFirstUse(() => require('./src/components/StartFailure').default);
 const Upgrading = onFirstUse(() => require('./src/components/Upgrading').default);
@@ -37,7 +38,11 @@ export default function App() {
         <AppFrame>
           <PaperTheme>
             <ToastProvider>
-              <RegisterProvider Failure={StartFailure} Upgrading={Upgrading}>
+              <RegisterProvider
+                Failure={StartFailure}
+                Upgrading={Upgrading}
+                readAhead={readDashboardAhead}
+              >
                 <Shop />
               </RegisterProvider>
             </ToastProvider>

@@ -23,8 +23,11 @@ const QUERY_DEFAULTS = {
   refetchOnWindowFocus: false,
 };
 
-/** `Failure` and `Upgrading` are the screens that stand in for the app until it can start. */
-export default function RegisterProvider({ children, Failure, Upgrading }) {
+/**
+ * `Failure` and `Upgrading` are the screens that stand in for the app until it can start.
+ * `readAhead` looks up what a shop's first screen shows, so that it never appears empty.
+ */
+export default function RegisterProvider({ children, Failure, Upgrading, readAhead }) {
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: QUERY_DEFAULTS } }),
   );
@@ -43,11 +46,14 @@ export default function RegisterProvider({ children, Failure, Upgrading }) {
     }
     startUp(register, { iconFont: Ionicons.font, onProgress })
       .then(
-        (result) => setState({ loaded: result }),
+        async (result) => {
+          if (result.shop) await readAhead({ queryClient, register });
+          setState({ loaded: result });
+        },
         (error) => setState({ problem: noteFailure(error, 'cannotOpen') }),
       )
       .finally(SplashScreen.hide);
-  }, [register]);
+  }, [register, queryClient, readAhead]);
 
   const value = useMemo(() => {
     function adoptShop(shop) {

@@ -21,6 +21,17 @@ const ask = (register, find, ...inputs) =>
     .query((sql) => find(sql, ...inputs))
     .catch((error) => Promise.reject(noteFailure(error, 'readFailed')));
 
+const lookupOf = (register, find, input) => ({
+  queryKey: keyFor(find, input),
+  queryFn: () => ask(register, find, input),
+});
+
+const KEPT_AHEAD_MS = 2000;
+
+/** Makes a lookup for a screen that is about to be drawn, which then has its answer at once. */
+export const lookAhead = ({ queryClient, register }, find, input) =>
+  queryClient.prefetchQuery({ ...lookupOf(register, find, input), gcTime: KEPT_AHEAD_MS });
+
 /**
  * Runs `find(sql, input)`, a function of a module's top level. While a new input is being looked
  * up the last answer stays, unless `keepPrevious` is false because it would be mistaken for the new.
@@ -28,8 +39,7 @@ const ask = (register, find, ...inputs) =>
 export function useLookup(find, input, { keepPrevious = true } = {}) {
   const { register } = useRegister();
   return useQuery({
-    queryKey: keyFor(find, input),
-    queryFn: () => ask(register, find, input),
+    ...lookupOf(register, find, input),
     enabled: useIsShown(),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

@@ -5,16 +5,20 @@ import Loaded from '../../components/Loaded';
 import { onFirstUse } from '../../components/onFirstUse';
 import { useToday } from '../../context/TodayContext';
 import { useBackupFolder } from '../../context/UpkeepContext';
-import { useLookup } from '../../hooks/useLookup';
+import { lookAhead, useLookup } from '../../hooks/useLookup';
 import { useStatusMoves, useSteadyRows } from '../../hooks/useStatusMoves';
 import { needsBackup } from '../../rules/reminder';
 import { getDashboard } from '../../services/register/dashboard';
+import { dayOf } from '../../utils/days';
 import { SHORT_LIMITS } from './sections';
 import ShopBand from './ShopBand';
 import Shortcuts from './Shortcuts';
 import WorkList from './WorkList';
 
 const DeliveryPrompt = onFirstUse(() => require('../../components/orders/DeliveryPrompt').default);
+
+export const readDashboardAhead = (app) =>
+  lookAhead(app, getDashboard, { today: dayOf(Date.now()), limits: SHORT_LIMITS });
 
 export default function DashboardScreen() {
   const today = useToday();

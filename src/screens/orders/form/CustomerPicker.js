@@ -15,6 +15,15 @@ import { getCustomer } from '../../../services/register/customers';
 
 const SHOWN_AT_A_TIME = 4;
 
+const useMatches = (searchText) =>
+  usePagedLookup(listCustomers, { searchText, size: SHOWN_AT_A_TIME });
+
+/** Draws nothing. It reads the picker's first rows while the form is loading, so both appear as one. */
+export function CustomersAhead() {
+  useMatches('');
+  return null;
+}
+
 function ChosenCustomer({ value, onChange }) {
   const { t } = useWords();
   const lookup = useLookup(getCustomer, value, { keepPrevious: false });
@@ -40,7 +49,7 @@ function ChosenCustomer({ value, onChange }) {
 function CustomerSearch({ problem, refusal, onChange, onNew }) {
   const { t } = useWords();
   const [searchText, setSearchText] = useState('');
-  const found = usePagedLookup(listCustomers, { searchText, size: SHOWN_AT_A_TIME });
+  const found = useMatches(searchText);
   return (
     <View style={layout.stack}>
       <TextField

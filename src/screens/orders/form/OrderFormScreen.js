@@ -4,6 +4,7 @@ import { sourceSet } from '../../../rules/measurements';
 import { listGarmentChoices } from '../../../services/register/garmentTypes';
 import { listMeasurementSets } from '../../../services/register/measurementSets';
 import { getOrder, listSlip } from '../../../services/register/orderRecord';
+import { CustomersAhead } from './CustomerPicker';
 import OrderForm from './OrderForm';
 
 /** The orders to take again, the first being the one asked for, each with the set it was cut from. */
@@ -29,14 +30,17 @@ async function getForOrderForm(sql, { id, altersId, againId, isWholeSlip }) {
 
 export default function OrderFormScreen({ route }) {
   const { t } = useWords();
-  const { id, altersId, againId, isWholeSlip } = route.params ?? {};
+  const { id, altersId, againId, isWholeSlip, customerId } = route.params ?? {};
   const title = t((id && 'order.edit') || (altersId && 'order.alteration') || 'order.new');
   return (
-    <FormLoader
-      title={title}
-      find={getForOrderForm}
-      input={{ id, altersId, againId, isWholeSlip }}
-      Form={OrderForm}
-    />
+    <>
+      {!(id ?? altersId ?? againId ?? customerId) && <CustomersAhead />}
+      <FormLoader
+        title={title}
+        find={getForOrderForm}
+        input={{ id, altersId, againId, isWholeSlip }}
+        Form={OrderForm}
+      />
+    </>
   );
 }
