@@ -2,6 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { palette } from '../constants/theme';
+import { remembered } from '../utils/remembered';
 
 /**
  * Decoration only: the control around an icon carries the name. The font is loaded at start-up, so
@@ -9,7 +10,7 @@ import { palette } from '../constants/theme';
  */
 function Icon({ name, size = 22, color = palette.brand }) {
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color }]}>
+    <Text aria-hidden allowFontScaling={false} style={styleFor(size, color).glyph}>
       {String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>
   );
@@ -17,6 +18,8 @@ function Icon({ name, size = 22, color = palette.brand }) {
 
 export default memo(Icon);
 
-const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
-});
+const styleFor = remembered((fontSize, color) =>
+  StyleSheet.create({
+    glyph: { fontFamily: Ionicons.getFontFamily(), fontSize, color, userSelect: 'none' },
+  }),
+);

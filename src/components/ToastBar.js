@@ -5,7 +5,7 @@ import { useCurrentToast, useToast } from '../context/ToastContext';
 import { useWords } from '../context/WordsContext';
 import AppText from './AppText';
 import { GUTTER, layout } from './layout';
-import QuietButton from './QuietButton';
+import Touch from './Touch';
 
 const ABOVE_FOOTER = 84;
 // The bar stops short of the rows' buttons, so that a tap meant for one never lands on Undo.
@@ -35,7 +35,11 @@ export default function ToastBar() {
             {toast.text}
           </AppText>
           {toast.onUndo && (
-            <QuietButton label={t('moves.undo')} color={palette.toastAction} onPress={undo} />
+            <Touch label={t('moves.undo')} onPress={undo} style={styles.undo}>
+              <AppText variant="label" color={palette.toastAction} centered>
+                {t('moves.undo')}
+              </AppText>
+            </Touch>
           )}
         </View>
       )}
@@ -55,5 +59,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.toast,
   },
   text: { paddingVertical: space.xs },
+  // Paper's button would delay every tap on a row.
+  undo: { justifyContent: 'center', paddingHorizontal: space.ms },
   textOnly: { paddingEnd: space.md },
 });

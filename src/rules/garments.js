@@ -5,24 +5,23 @@ import {
   STYLE_GROUPS,
   STYLE_SETS,
 } from '../constants/garments';
+import { remembered } from '../utils/remembered';
 import { showGarment } from '../utils/show';
 import { searchKey } from './search';
+
+const keysOf = remembered((name) => [name, showGarment('ur', name)].map(searchKey));
 
 /** The garment type that typed text names, in either language. */
 export function findGarment(types, typed) {
   const key = searchKey(typed);
-  return types.find(({ name }) =>
-    spellingsOf(name).some((spelling) => searchKey(spelling) === key),
-  );
+  return types.find(({ name }) => keysOf(name).includes(key));
 }
 
-const spellingsOf = (name) => [name, showGarment('ur', name)];
-
 /** The garment types whose name holds the typed text, in either language. */
-export const garmentsLike = (types, typed) =>
-  types.filter(({ name }) =>
-    spellingsOf(name).some((spelling) => searchKey(spelling).includes(searchKey(typed))),
-  );
+export function garmentsLike(types, typed) {
+  const part = searchKey(typed);
+  return types.filter(({ name }) => keysOf(name).some((key) => key.includes(part)));
+}
 
 /** A garment type's row with its `fields` and `styleSet`: the tailor's choice, or else the usual. */
 export function withLayout(type = {}) {

@@ -1,5 +1,6 @@
 import { mapValues } from '../../utils/collections';
 import { dateOf, shiftDay } from '../../utils/days';
+import { remembered } from '../../utils/remembered';
 import { ROW_COLUMNS, rowsOf } from './orderLists';
 
 /** An order that has been ready for longer than this is a long wait. */
@@ -49,10 +50,14 @@ const DASHBOARD = `SELECT ${jsonObject({
   notBackedUpSince: 'notBackedUpSince',
 })} AS dashboard FROM registerState`;
 
+const daysAround = remembered((today) => ({
+  days: [1, 2, 3, 4, 5, 6, 7].map((ahead) => shiftDay(today, ahead)),
+  recent: dateOf(shiftDay(today, -LONG_WAIT_DAYS)).getTime(),
+}));
+
 /** `limits` says how many rows to read of dueToday, overdue and ready. */
 export async function getDashboard(sql, { today, limits }) {
-  const days = [1, 2, 3, 4, 5, 6, 7].map((ahead) => shiftDay(today, ahead));
-  const recent = dateOf(shiftDay(today, -LONG_WAIT_DAYS)).getTime();
+  const { days, recent } = daysAround(today);
   const { dashboard } = await sql.first(DASHBOARD, { today, lastDay: days[6], recent, ...limits });
   const { piecesByDay, ...found } = JSON.parse(dashboard);
   return { ...found, today, week: days.map((day) => ({ day, pieces: piecesByDay[day] ?? 0 })) };
