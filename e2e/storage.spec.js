@@ -14,21 +14,35 @@ import { due, openShop, TODAY } from './shops';
 
 const FORMAT_1 = 'test/fixtures/version1-worked';
 
+const placeRegister = (fixture) =>
+  fs.cpSync(fixture, phoneStorage.path('documents'), {
+    recursive: true,
+    filter: (name) => !/backup|records/.test(name),
+  });
+
 function quotaOf({ page }, baseURL) {
   const session = page.context().newCDPSession(page);
   return async (quotaSize) =>
     (await session).send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize });
 }
 
+test('a register and its drafts, stored by format 2, open in place', async ({ user, page }) => {
+  const steps = stepsFor(user);
+  await page.clock.install({ time: new Date('2027-01-08T10:00') });
+  await user.start(() => placeRegister('test/fixtures/version2-worked'));
+  await user.seeTyped('Length', '27¾');
+  await steps.save();
+  await user.see('Balance: Rs 10,000');
+  await steps.save();
+  await user.see('Order #6');
+  await steps.back();
+  await steps.seeCounts(2, 4, 2);
+});
+
 test('a register and its drafts, stored by format 1, open in place', async ({ user, page }) => {
   const steps = stepsFor(user);
   await page.clock.install({ time: new Date(`${TODAY}T10:00`) });
-  await user.start(() =>
-    fs.cpSync(FORMAT_1, phoneStorage.path('documents'), {
-      recursive: true,
-      filter: (name) => !/backup|records/.test(name),
-    }),
-  );
+  await user.start(() => placeRegister(FORMAT_1));
   await user.seeTyped('Chest', '41');
   await steps.save();
   await user.seeTyped('Total price', '4400');

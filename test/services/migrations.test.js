@@ -21,7 +21,14 @@ import { openRegister } from '../../src/services/upgrade';
 import { failEachStatement } from '../support/fullDisk';
 import { openShop } from '../support/shop';
 
-const NO_DERIVED_KEYS = ({ searchName, phoneNormalized, ...row }) => row;
+const NO_DERIVED_KEYS = ({
+  searchName,
+  searchWords,
+  searchNotes,
+  phoneNormalized,
+  bookKey,
+  ...row
+}) => row;
 
 function placeFixture(name) {
   fs.cpSync(`test/fixtures/${name}`, phoneStorage.path('documents'), { recursive: true });
@@ -42,7 +49,9 @@ function expectWhole(dump, name) {
   return photos;
 }
 
-describe.each(['version1-plain', 'version1-worked'])('%s opens whole', (name) => {
+const FORMAT_1 = ['version1-plain', 'version1-worked'];
+
+describe.each([...FORMAT_1, 'version2-worked'])('%s opens whole', (name) => {
   test('as a database, also through a migration that rebuilds orders and customers', async () => {
     placeFixture(name);
     const register = await openRegister({ migrations: WITH_REBUILD });
@@ -61,16 +70,19 @@ describe.each(['version1-plain', 'version1-worked'])('%s opens whole', (name) =>
     expect(Object.values(dump.photos)).not.toContain(null);
     await register.query(auditRegister);
   });
+});
 
-  test('as the copy that was kept before the migration', async () => {
+test.each(FORMAT_1)(
+  '%s opens whole from the copy that was kept before the migration',
+  async (name) => {
     placeFixture(name);
     const register = await openRegister();
     const [{ number, reason }] = await listEarlierCopies();
     await restoreFrom(register, pathOf(placeOfCopy(number)));
     expect(reason).toBe('upgrade');
     expectWhole(await register.query(dumpRegister), name);
-  });
-});
+  },
+);
 
 test('a migration leaves the backup reminder as it was, and reports its progress', async () => {
   placeFixture('version1-worked');
