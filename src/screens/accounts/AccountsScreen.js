@@ -29,14 +29,15 @@ function Months({ months }) {
   const { t, language } = useWords();
   const navigation = useNavigation();
   const named = ({ month, amount }) => `${showMonth(t, month)}: ${showRupees(t, amount)}`;
-  const bars = months.map((entry, index) => ({
+  const lastMonth = months.at(-2);
+  const bars = months.map((entry) => ({
     amount: entry.amount,
     label: named(entry),
     // An Urdu month has no initial that would tell it from the others.
     captions: [
       isRightToLeft(language) ? Number(entry.month.slice(5)) : showMonth(t, entry.month)[0],
     ],
-    isPale: index !== months.length - 1,
+    isPale: entry !== lastMonth,
     onPress: () => navigation.navigate('Month', { month: entry.month }),
   }));
   return (
@@ -44,7 +45,7 @@ function Months({ months }) {
       <View style={layout.ends}>
         <AppText variant="strong">{t('accounts.byMonth')}</AppText>
         <AppText variant="caption" color={palette.muted}>
-          {named(months.at(-2))}
+          {named(lastMonth)}
         </AppText>
       </View>
       <Bars bars={bars} />
