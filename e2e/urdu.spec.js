@@ -27,6 +27,16 @@ function standInOrder(element, pairs) {
   return pairs.map(([first, second]) => leftOf(first) < leftOf(second));
 }
 
+/** A box's own text cannot be measured, so it is set again beside it, in the box's direction. */
+async function orderInBox(box) {
+  const twin = await box.evaluateHandle((input) => {
+    const line = Object.assign(document.createElement('p'), { textContent: input.value });
+    line.dir = getComputedStyle(input).direction;
+    return document.body.appendChild(line);
+  });
+  return twin.evaluate(standInOrder, PAIRS);
+}
+
 for (const language of ['en', 'ur']) {
   test(`numbers in an Urdu note read as typed, on screen and on the receipt (${language})`, async ({
     user,
@@ -48,6 +58,27 @@ for (const language of ['en', 'ur']) {
       true,
       true,
     ]);
+  });
+
+  test(`numbers in an Urdu note keep their order while it is typed and corrected (${language})`, async ({
+    user,
+    page,
+  }) => {
+    const t = wordsIn(language);
+    await openShop(user, due(1, TODAY), { language });
+    await user.tap(t('customer.new'));
+    const box = page.getByRole('textbox', { name: t('common.notes') });
+    await box.pressSequentially(NOTE);
+    expect(await orderInBox(box)).toEqual([true, true, true]);
+
+    for (const key of Array('، کف 9 1/4'.length).fill('Backspace')) await box.press(key);
+    await user.seeTyped(t('common.notes'), 'بھائی کا نمبر 0321 7654321، دکان 12-B');
+
+    await box.press('Control+Home');
+    await page.keyboard.type('کف 9 1/4، ');
+    await box.blur();
+    await user.seeTyped(t('common.notes'), 'کف 9 1/4، بھائی کا نمبر 0321 7654321، دکان 12-B');
+    expect(await orderInBox(box)).toEqual([true, true, true]);
   });
 }
 

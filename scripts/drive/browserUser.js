@@ -46,7 +46,7 @@ export function browserUser(page) {
     notSee: (words) => expect(text(words)).toHaveCount(0),
     seeButton: (name) => expect(control('button', name)).toBeVisible(),
     seeLabel: (label) => expect(control('group', label)).toBeVisible(),
-    seeTyped: (label, value) => expect(input(label)).toHaveValue(value),
+    seeTyped: (label, value) => expect(input(label)).toHaveValue(exactly(value)),
     linkFrom: handedOver,
     printed: async (button) => (await handedOver(button)).replace(DIRECTION_MARKS, ''),
     sharedText: handedOver,

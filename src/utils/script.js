@@ -20,16 +20,23 @@ const LEFT_TO_RIGHT_RUN = new RegExp(
 );
 const READS_THE_SAME = /^(?:[\d.,:]+|[a-z]+)$/i;
 
+const markRuns = (text, mark) =>
+  text.replace(LEFT_TO_RIGHT_RUN, (run) => (READS_THE_SAME.test(run) ? run : mark(run)));
+
 /**
  * Right-to-left text would show 0321 7654321 as 7654321 0321, 12-B as B-12 and 9 1/4 as 1/4 9.
  * Everything that is shown, printed or sent passes through here, which isolates each such run.
  */
 export function inReadingOrder(text) {
   if (hasLatin(text) && !hasUrdu(text)) return text;
-  return text.replace(LEFT_TO_RIGHT_RUN, (run) =>
-    READS_THE_SAME.test(run) ? run : `\u2066${run}\u2069`,
-  );
+  return markRuns(text, (run) => `\u2066${run}\u2069`);
 }
+
+export const withoutTypingMarks = (text) => text.replace(/\u200E/g, '');
+
+/** `inReadingOrder` for a text box. One mark stands before each run, since erasing could split a pair. */
+export const inTypingOrder = (text) =>
+  hasUrdu(text) ? markRuns(withoutTypingMarks(text), (run) => `\u200E${run}`) : text;
 
 const isForeignTo = (language, text) => (isRightToLeft(language) ? hasLatin(text) : hasUrdu(text));
 

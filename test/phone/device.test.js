@@ -17,7 +17,7 @@ import { SupportSender } from '../../src/services/support/SupportSender';
 import { dayOf } from '../../src/utils/days';
 import { showLongDay } from '../../src/utils/show';
 import * as show from '../../src/utils/show';
-import { shopWithCustomer, shopWithOrder } from '../journeys/shops';
+import { shopWithCustomer, shopWithOrder, startShop } from '../journeys/shops';
 import { failStatements } from '../support/fullDisk';
 import { StandInSender } from '../support/standInSender';
 import { pickedPhoto, setAppState } from './device';
@@ -276,6 +276,18 @@ test('the second half of a double tap does not reach the dialog that the first o
   await user.open('Ali Raza');
   await user.doubleTap('Delete', 'Cancel');
   await user.see('Delete #1 Ali Raza?');
+});
+
+test('a box marks the numbers in Urdu text, and the form takes no mark for a change', async () => {
+  await startShop(user, (shop) => shop.customer({ name: 'Sana', notes: 'کف 9 1/4' }));
+  await steps.openCustomer('Sana');
+  await user.tap('Edit');
+  await user.seeTyped('Notes', 'کف \u200E9 1/4');
+  await user.type('Notes', 'کف \u200E9');
+  await user.seeTyped('Notes', 'کف 9');
+  await user.type('Notes', 'کف \u200E9 1/4');
+  await steps.back();
+  await user.seeButton('Add measurements');
 });
 
 test('a bug in a save is not called a full phone, and its details go only if the tailor asks', async () => {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { corners, faces, palette, space } from '../../constants/theme';
 import { useWords } from '../../context/WordsContext';
+import { useTypingOrder } from '../../hooks/useTypingOrder';
 import { directionProps } from '../../services/device/direction';
 import { noteActivity } from '../../utils/idle';
 import { hasUrdu } from '../../utils/script';
@@ -19,6 +20,7 @@ const KINDS = {
 /** `kind` chooses the keyboard. */
 function TextBox({ label, kind = 'name', value, onChange, ...props }) {
   const { direction: appDirection } = useWords();
+  const typing = useTypingOrder(value, onChange);
   const isUrdu = hasUrdu(value || props.placeholder || '');
   // Typed into a right-to-left box, the groups of a phone number would show in reverse.
   const direction = /^[\d+]/.test(value) && !isUrdu ? 'ltr' : appDirection;
@@ -28,8 +30,7 @@ function TextBox({ label, kind = 'name', value, onChange, ...props }) {
         mode="outlined"
         accessibilityLabel={label}
         autoComplete="off"
-        value={value}
-        onChangeText={onChange}
+        {...typing}
         onKeyPress={noteActivity}
         placeholderTextColor={palette.muted}
         outlineStyle={styles.outline}
