@@ -12,6 +12,12 @@ config.cacheVersion = JSON.stringify([
 // Metro would use only one core of two.
 config.maxWorkers = require('node:os').availableParallelism();
 
+// Babel converts imports, as it does for Jest. Expo's own way makes a getter of every export, which
+// adds 185 KB of bytecode.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 // SQLite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
