@@ -1,6 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { wordsIn } from '../scripts/drive/steps';
+import { showGarment } from '../src/utils/show';
 import { expect, test } from './fixtures';
-import { extremeShop, tour, usualShop } from './tour';
+import { extremeShop, startTourShop, tour, usualShop } from './tour';
 
 /** Runs in the page: text that is cut, leaves the screen or lies on other text, and small buttons. */
 function layoutFaults() {
@@ -82,6 +84,22 @@ for (const language of ['en', 'ur']) {
       if (name === 'measurements')
         expect(await page.evaluate(countBoxesAboveKeypad)).toBeGreaterThanOrEqual(9);
     });
+  });
+
+  test(`one suit for a customer measured last year has its days in view (${language})`, async ({
+    user,
+    page,
+  }) => {
+    const t = wordsIn(language);
+    const shop = usualShop(language);
+    await startTourShop(user, shop);
+    await user.tap(t('order.new'));
+    await user.seeButton(t('common.save'));
+    await user.open(shop.name);
+    await user.choose(showGarment(language, 'Shalwar kameez'));
+    await user.seeButton(/20.*2026/);
+    const days = page.getByRole('radiogroup', { name: t('order.deliveryDate') });
+    await expect(days.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
   });
 
   for (const [textSize, widths] of [

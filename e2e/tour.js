@@ -56,6 +56,11 @@ async function writeShop({ shop: shopName, language, name, other, notes, price, 
   await shop.register.close();
 }
 
+export async function startTourShop(user, shop) {
+  await user.page.clock.install({ time: new Date(`${TODAY}T10:00`) });
+  await user.start(() => writeShop(shop));
+}
+
 /** Calls `look(name)` on every screen and dialog. */
 export async function tour(user, shop, look) {
   const { t, back } = stepsFor(user, shop.language);
@@ -144,7 +149,6 @@ export async function tour(user, shop, look) {
     await visit('fields', `${t('garments.fields')}: ${kameez}`, t('garments.ownField'));
   }
 
-  await user.page.clock.install({ time: new Date(`${TODAY}T10:00`) });
-  await user.start(() => writeShop(shop));
+  await startTourShop(user, shop);
   for (const part of [order, delivery, customer, lists, settings]) await part();
 }

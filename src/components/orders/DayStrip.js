@@ -56,8 +56,8 @@ function DayStrip({ value, onChange, problem, refusal }) {
   const loads = useLookup(getLoads, { from: today, to: days.at(-1), also: value }).data ?? {};
   const names = [t('order.today'), t('order.tomorrow')];
   return (
-    <Field problem={problem} refusal={refusal}>
-      <View style={layout.ends}>
+    <Field problem={problem} refusal={refusal} style={styles.field}>
+      <View style={[layout.ends, styles.heading]}>
         <AppText variant="label" color={palette.muted}>
           {t('order.deliveryDate')}
         </AppText>
@@ -105,6 +105,9 @@ function DayStrip({ value, onChange, problem, refusal }) {
 export default memo(DayStrip);
 
 const styles = StyleSheet.create({
+  // The heading is as tall as its button, which is room enough above and below it.
+  field: { marginTop: -space.sm },
+  heading: { marginBottom: -space.xs },
   other: { minHeight: TOUCH_TARGET },
   strip: { gap: space.xs },
   day: {

@@ -274,7 +274,7 @@ export default {
     removeGarment: 'Remove garment',
     details: 'Style, notes, photo',
     measuredToday: 'Measured today',
-    measuredOn: 'Measured {{day}}',
+    measuredOn: 'Measured\n{{day}}',
     forWhom: 'For',
     forName: 'For {{name}}',
     futureOrderDate: 'That day has not come yet. You can still save.',

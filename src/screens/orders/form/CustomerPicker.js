@@ -104,5 +104,5 @@ export default memo(CustomerPicker);
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: 0, marginBottom: 0 },
-  chosen: { minHeight: 64, paddingStart: space.md, paddingVertical: space.sm },
+  chosen: { minHeight: 64, paddingStart: space.md, paddingVertical: space.xs },
 });

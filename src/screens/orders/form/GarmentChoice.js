@@ -55,7 +55,11 @@ function GarmentChoice({ types, measured, isMeasured, onMeasured, ...garment }) 
           </Touch>
         )}
         {measured && (
-          <Touch label={measured} onPress={onMeasured} style={[layout.row, styles.part]}>
+          <Touch
+            label={measured}
+            onPress={onMeasured}
+            style={[layout.row, styles.part, !isChoosing && styles.beside]}
+          >
             <Icon name={isMeasured ? 'checkmark-circle' : 'resize-outline'} size={16} />
             <AppText variant="badge" color={palette.brand}>
               {measured}
@@ -69,4 +73,8 @@ function GarmentChoice({ types, measured, isMeasured, onMeasured, ...garment }) 
 
 export default memo(GarmentChoice);
 
-const styles = StyleSheet.create({ part: { flexShrink: 1, gap: space.xs } });
+const styles = StyleSheet.create({
+  part: { flexShrink: 1, gap: space.xs },
+  // Its words wrap before it takes a row of its own, which would push the days out of view.
+  beside: { flexBasis: 148, flexGrow: 1, justifyContent: 'flex-end' },
+});

@@ -64,7 +64,7 @@ export default function OrderLine({ form, index, garmentTypes, kept, isEdit, ope
   const showMeasurements = useStableCallback(attached ? toggleOpen : measure);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isOpen && styles.open]}>
       <GarmentChoice
         {...field('garment')}
         types={garmentTypes}
@@ -148,8 +148,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: space.ms,
     paddingTop: space.sm,
-    paddingBottom: space.sm,
+    paddingBottom: space.xs,
   },
+  open: { paddingBottom: space.ms },
   amounts: { flexDirection: 'row', gap: space.md },
   quantity: { width: 140 },
 });
